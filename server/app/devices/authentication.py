@@ -1,0 +1,57 @@
+"""Resolves a bearer token to its device."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import Engine, bindparam, func, select, update
+
+from app.database import DatabaseEngine
+from app.devices.credentials import hash_token
+from app.devices.models import devices
+from app.errors import InvalidTokenError
+
+# `last_seen_at` is written at most this often, so that most pulls write nothing.
+LAST_SEEN_RESOLUTION = timedelta(minutes=1)
+
+SELECT_DEVICE = select(
+    devices.c.id,
+    devices.c.sync_group_id,
+    (devices.c.last_seen_at < func.now() - LAST_SEEN_RESOLUTION).label("is_last_seen_stale"),
+).where(devices.c.token_hash == bindparam("token_hash"))
+
+
+@dataclass(frozen=True)
+class AuthenticatedDevice:
+    id: UUID
+    sync_group_id: UUID
+
+
+def authenticate_token(engine: Engine, token: str) -> AuthenticatedDevice:
+    with engine.begin() as connection:
+        row = connection.execute(SELECT_DEVICE, {"token_hash": hash_token(token)}).one_or_none()
+        if row is None:
+            raise InvalidTokenError
+        if row.is_last_seen_stale:
+            connection.execute(
+                update(devices).where(devices.c.id == row.id).values(last_seen_at=func.now())
+            )
+    return AuthenticatedDevice(id=row.id, sync_group_id=row.sync_group_id)
+
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+def get_current_device(
+    engine: DatabaseEngine,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> AuthenticatedDevice:
+    if credentials is None:
+        raise InvalidTokenError
+    return authenticate_token(engine, credentials.credentials)
+
+
+CurrentDevice = Annotated[AuthenticatedDevice, Depends(get_current_device)]

@@ -1,0 +1,38 @@
+"""The push and pull routes."""
+
+from datetime import UTC, datetime
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+from pydantic import AwareDatetime, Field
+
+from app.database import DatabaseEngine
+from app.devices.authentication import CurrentDevice
+from app.errors import describe_errors
+from app.sync import service
+from app.sync.schemas import MAX_PULL_RECORD_COUNT, PullResponse, PushRequest, PushResponse
+
+MIN_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_CURSOR = datetime(2200, 1, 1, tzinfo=UTC)
+
+Cursor = Annotated[AwareDatetime, Field(ge=MIN_CURSOR, lt=MAX_CURSOR)]
+
+router = APIRouter(prefix="/sync", tags=["sync"], responses=describe_errors(401, 422))
+
+
+@router.post("/push", responses=describe_errors(413))
+def push_records(body: PushRequest, caller: CurrentDevice, engine: DatabaseEngine) -> PushResponse:
+    """Store records in one transaction. The greater `updatedAt` wins."""
+    return PushResponse(accepted_count=service.push_records(engine, caller, body.records))
+
+
+@router.get("/pull", response_model=PullResponse)
+def pull_records(
+    caller: CurrentDevice,
+    engine: DatabaseEngine,
+    since: Annotated[Cursor | None, Query(description="The previous pull's `cursor`.")] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PULL_RECORD_COUNT)] = MAX_PULL_RECORD_COUNT,
+) -> Response:
+    """Return the records that the server stored after `since`, oldest change first."""
+    page_json = service.pull_records(engine, caller, since or MIN_CURSOR, limit)
+    return Response(page_json, media_type="application/json", headers={"Cache-Control": "no-store"})
