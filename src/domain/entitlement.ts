@@ -1,0 +1,16 @@
+import type { Timestamp } from './records';
+
+export const PLAN_IDS = ['monthly', 'yearly', 'lifetime'] as const;
+export type PlanId = (typeof PLAN_IDS)[number];
+
+export interface Entitlement {
+  tier: 'free' | PlanId;
+  /** Null for the free and lifetime tiers. */
+  expiresAt: Timestamp | null;
+}
+
+export const FREE_ENTITLEMENT: Entitlement = { tier: 'free', expiresAt: null };
+
+export function isEntitlementActive({ tier, expiresAt }: Entitlement, now: Date): boolean {
+  return tier !== 'free' && (expiresAt === null || now.toISOString() < expiresAt);
+}
