@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Metro sees only files under the project root and these directories.
+config.watchFolders = ['../src', '../assets', '../node_modules'].map((directory) =>
+  path.resolve(__dirname, directory),
+);
+
+module.exports = config;
