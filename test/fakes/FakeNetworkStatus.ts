@@ -1,0 +1,15 @@
+export class FakeNetworkStatus {
+  isConnected = true;
+  private readonly listeners = new Set();
+
+  subscribe = (listener) => {
+    this.listeners.add(listener);
+    listener(this.isConnected);
+    return () => this.listeners.delete(listener);
+  };
+
+  setConnected(isConnected) {
+    this.isConnected = isConnected;
+    this.listeners.forEach((listener) => listener(isConnected));
+  }
+}
