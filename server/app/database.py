@@ -4,7 +4,7 @@ from typing import Annotated, Any
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, Engine, MetaData, create_engine
+from sqlalchemy import URL, Connection, Engine, MetaData, create_engine
 
 POOL_TIMEOUT_SECONDS = 5
 
@@ -38,6 +38,11 @@ def create_database_engine(database_url: URL, pool_size: int = 1) -> Engine:
         # Statement parameters hold record content, which must stay out of logged exceptions.
         hide_parameters=True,
     )
+
+
+def connect_with_autocommit(engine: Engine) -> Connection:
+    """Return a connection that saves the BEGIN and COMMIT round trips of a single statement."""
+    return engine.connect().execution_options(isolation_level="AUTOCOMMIT")
 
 
 async def get_engine(connection: HTTPConnection) -> Engine:

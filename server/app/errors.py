@@ -1,6 +1,8 @@
 """The API's errors and their responses. No response or log line repeats a request's values."""
 
 import logging
+from itertools import groupby, islice
+from operator import attrgetter
 from typing import Any
 
 from fastapi import FastAPI, HTTPException, Request, status
@@ -13,6 +15,9 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from app.schemas import ErrorResponse, FieldError, ValidationErrorResponse
 
 logger = logging.getLogger(__name__)
+
+# More than any record type has fields. It bounds the response to a body of unknown fields.
+MAX_ERRORS_PER_RECORD = 20
 
 DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
@@ -71,9 +76,14 @@ def convert_validation_error(error: ErrorDetails) -> FieldError:
 
 
 def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+    field_errors = map(convert_validation_error, error.errors())
     body = ValidationErrorResponse(
         detail=ERROR_DESCRIPTIONS[422],
-        errors=[convert_validation_error(details) for details in error.errors()],
+        errors=[
+            field_error
+            for _index, record_errors in groupby(field_errors, key=attrgetter("index"))
+            for field_error in islice(record_errors, MAX_ERRORS_PER_RECORD)
+        ],
     )
     return JSONResponse(body.model_dump(), status.HTTP_422_UNPROCESSABLE_CONTENT)
 

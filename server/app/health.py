@@ -5,7 +5,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from app.database import DatabaseEngine
+from app.database import DatabaseEngine, connect_with_autocommit
 from app.schemas import ResponseModel
 
 router = APIRouter(tags=["health"])
@@ -18,6 +18,6 @@ class Health(ResponseModel):
 @router.get("/health")
 def get_health(engine: DatabaseEngine) -> Health:
     """Return 200 when the database answers."""
-    with engine.connect() as connection:
+    with connect_with_autocommit(engine) as connection:
         connection.execute(select(1))
     return Health(status="ok")

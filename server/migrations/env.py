@@ -2,16 +2,17 @@
 
 from alembic import context
 
+# Importing the models registers their tables in `metadata`.
+import app.devices.models
+import app.sync.models  # noqa: F401
 from app.config import ServerSettings
-from app.database import create_database_engine
-from app.sync.models import records
+from app.database import create_database_engine, metadata
 
 database_url = context.config.attributes.get("database_url") or ServerSettings().get_database_url()
 engine = create_database_engine(database_url)
 try:
     with engine.connect() as connection:
-        # `app.sync.models` imports the device tables, so this metadata holds every table.
-        context.configure(connection, target_metadata=records.metadata, compare_server_default=True)
+        context.configure(connection, target_metadata=metadata, compare_server_default=True)
         with context.begin_transaction():
             context.run_migrations()
 finally:

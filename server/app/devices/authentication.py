@@ -7,9 +7,9 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import Engine, bindparam, func, select, update
+from sqlalchemy import Connection, bindparam, func, select, update
 
-from app.database import DatabaseEngine
+from app.database import DatabaseEngine, connect_with_autocommit
 from app.devices.credentials import hash_token
 from app.devices.models import devices
 from app.errors import InvalidTokenError
@@ -30,28 +30,37 @@ class AuthenticatedDevice:
     sync_group_id: UUID
 
 
-def authenticate_token(engine: Engine, token: str) -> AuthenticatedDevice:
-    with engine.begin() as connection:
-        row = connection.execute(SELECT_DEVICE, {"token_hash": hash_token(token)}).one_or_none()
-        if row is None:
-            raise InvalidTokenError
-        if row.is_last_seen_stale:
-            connection.execute(
-                update(devices).where(devices.c.id == row.id).values(last_seen_at=func.now())
-            )
+def authenticate_token(connection: Connection, token: str) -> AuthenticatedDevice:
+    """Return the device of `token`. Call it first on `connection`, because it may commit."""
+    row = connection.execute(SELECT_DEVICE, {"token_hash": hash_token(token)}).one_or_none()
+    if row is None:
+        raise InvalidTokenError
+    if row.is_last_seen_stale:
+        connection.execute(
+            update(devices).where(devices.c.id == row.id).values(last_seen_at=func.now())
+        )
+        # Releases the device's row lock, which must not be held while waiting for the group's.
+        connection.commit()
     return AuthenticatedDevice(id=row.id, sync_group_id=row.sync_group_id)
 
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
-def get_current_device(
-    engine: DatabaseEngine,
+async def get_bearer_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> AuthenticatedDevice:
+) -> str:
     if credentials is None:
         raise InvalidTokenError
-    return authenticate_token(engine, credentials.credentials)
+    return credentials.credentials
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+def get_current_device(engine: DatabaseEngine, token: BearerToken) -> AuthenticatedDevice:
+    with connect_with_autocommit(engine) as connection:
+        return authenticate_token(connection, token)
 
 
 CurrentDevice = Annotated[AuthenticatedDevice, Depends(get_current_device)]

@@ -66,4 +66,4 @@ def create_recovery_code(caller: CurrentDevice, engine: DatabaseEngine) -> Recov
 @router.delete("/sync-group", status_code=204, responses=describe_errors(401))
 def delete_sync_group(caller: CurrentDevice, engine: DatabaseEngine) -> None:
     """Delete the group's records, devices and codes."""
-    service.delete_sync_group(engine, caller)
+    service.delete_caller_group(engine, caller)

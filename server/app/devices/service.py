@@ -8,9 +8,10 @@ from datetime import UTC, datetime, timedelta
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Connection, Engine, delete, func, or_, select
+from sqlalchemy import ColumnElement, Connection, Engine, delete, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
+from app.database import connect_with_autocommit
 from app.devices.authentication import AuthenticatedDevice
 from app.devices.credentials import generate_code, generate_token, hash_code, hash_token
 from app.devices.models import devices, join_codes, rate_limit_counters, sync_groups
@@ -18,6 +19,7 @@ from app.devices.rate_limits import RateLimit, consume_attempt, refund_attempt
 from app.devices.schemas import Device, DeviceCredentials, LinkCode, RecoveryCode
 from app.errors import InvalidTokenError, NotFoundError
 from app.events import Event, publish_event
+from app.sync.models import records
 
 LINK_CODE_LENGTH = 8
 LINK_CODE_LIFETIME = timedelta(minutes=10)
@@ -52,7 +54,7 @@ def join_sync_group(
 
 
 def list_devices(engine: Engine, caller: AuthenticatedDevice) -> list[Device]:
-    with engine.connect() as connection:
+    with connect_with_autocommit(engine) as connection:
         rows = connection.execute(
             select(devices.c.id, devices.c.name, devices.c.last_seen_at)
             .where(devices.c.sync_group_id == caller.sync_group_id)
@@ -76,14 +78,21 @@ def remove_device(engine: Engine, caller: AuthenticatedDevice, device_id: UUID) 
             raise NotFoundError("The sync group has no device with this id.")
         _revoke_device(connection, caller.sync_group_id, device_id)
         if len(device_ids) == 1:
-            connection.execute(delete(sync_groups).where(sync_groups.c.id == caller.sync_group_id))
+            delete_sync_groups(connection, sync_groups.c.id == caller.sync_group_id)
 
 
-def delete_sync_group(engine: Engine, caller: AuthenticatedDevice) -> None:
+def delete_caller_group(engine: Engine, caller: AuthenticatedDevice) -> None:
     with engine.begin() as connection:
         for device_id in _lock_caller_group(connection, caller):
             _revoke_device(connection, caller.sync_group_id, device_id)
-        connection.execute(delete(sync_groups).where(sync_groups.c.id == caller.sync_group_id))
+        delete_sync_groups(connection, sync_groups.c.id == caller.sync_group_id)
+
+
+def delete_sync_groups(connection: Connection, condition: ColumnElement[bool]) -> None:
+    """Delete the groups that match `condition`, with their devices, codes and records."""
+    statement = delete(sync_groups).where(condition).returning(sync_groups.c.id)
+    for sync_group_id in connection.scalars(statement).all():
+        connection.execute(delete(records).where(records.c.sync_group_id == sync_group_id))
 
 
 def create_link_code(engine: Engine, caller: AuthenticatedDevice) -> LinkCode:
@@ -102,9 +111,9 @@ def create_recovery_code(engine: Engine, caller: AuthenticatedDevice) -> Recover
 
 
 def _delete_expired_rows(engine: Engine) -> None:
-    for table in (rate_limit_counters, join_codes):
-        # A transaction per statement, so that these row locks are never held with another lock.
-        with engine.begin() as connection:
+    # A transaction per statement, so that these row locks are never held with another lock.
+    with connect_with_autocommit(engine) as connection:
+        for table in (rate_limit_counters, join_codes):
             connection.execute(delete(table).where(table.c.expires_at <= func.now()))
 
 

@@ -1,14 +1,15 @@
 """The table that holds the records of every type."""
 
-from sqlalchemy import Boolean, Column, DateTime, ForeignKey, Index, Table, Text
+from sqlalchemy import Boolean, Column, DateTime, Index, Table, Text, Uuid
 
 from app.database import metadata
-from app.devices.models import sync_groups
 
 records = Table(
     "records",
     metadata,
-    Column("sync_group_id", ForeignKey(sync_groups.c.id, ondelete="CASCADE"), primary_key=True),
+    # Not a foreign key: its check per row is a quarter of the upsert's time. A push holds its
+    # group's row lock, and `delete_sync_groups` deletes a group and its records together.
+    Column("sync_group_id", Uuid, primary_key=True),
     # The "C" collation compares bytes, which is faster than a locale's rules.
     Column("type", Text(collation="C"), primary_key=True),
     Column("id", Text(collation="C"), primary_key=True),

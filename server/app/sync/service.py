@@ -1,4 +1,8 @@
-"""Stores pushed records and reads pages of changes."""
+"""Stores pushed records and reads pages of changes.
+
+Both functions authenticate on their own connection. The `CurrentDevice` dependency would cost a
+second worker thread and connection, which is a third of a small request's latency.
+"""
 
 import json
 from datetime import UTC, datetime
@@ -6,7 +10,8 @@ from datetime import UTC, datetime
 from pydantic import TypeAdapter
 from sqlalchemy import Engine
 
-from app.devices.authentication import AuthenticatedDevice
+from app.database import connect_with_autocommit
+from app.devices.authentication import authenticate_token
 from app.errors import InvalidTokenError
 from app.events import Event, publish_event
 from app.sync.schemas import SyncRecord
@@ -28,12 +33,13 @@ def deduplicate_records(records: list[SyncRecord]) -> list[SyncRecord]:
     return list(newest_by_key.values())
 
 
-def push_records(engine: Engine, caller: AuthenticatedDevice, records: list[SyncRecord]) -> int:
+def push_records(engine: Engine, token: str, records: list[SyncRecord]) -> int:
     """Store `records` in one transaction and return how many were new or newer."""
     unique_records = deduplicate_records(records)
     records_json = record_list_adapter.dump_json(unique_records, by_alias=True).decode()
-    group_id = caller.sync_group_id
-    with engine.begin() as connection:
+    with engine.connect() as connection:
+        caller = authenticate_token(connection, token)
+        group_id = caller.sync_group_id
         # The group stays locked until commit, so `changed_at` follows commit order and no pull
         # can move its cursor past a record that is not yet visible.
         range_start = connection.scalar(
@@ -50,6 +56,7 @@ def push_records(engine: Engine, caller: AuthenticatedDevice, records: list[Sync
             publish_event(
                 connection, Event(kind="pushed", sync_group_id=group_id, device_id=caller.id)
             )
+        connection.commit()
     return accepted_count
 
 
@@ -57,15 +64,16 @@ def format_cursor(changed_at: datetime) -> str:
     return changed_at.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%S.%fZ")
 
 
-def pull_records(engine: Engine, caller: AuthenticatedDevice, since: datetime, limit: int) -> str:
+def pull_records(engine: Engine, token: str, since: datetime, limit: int) -> str:
     """Return a `PullResponse` as JSON text. The payloads were validated when they were pushed."""
-    parameters = {
-        "group_id": caller.sync_group_id,
-        "since": since.astimezone(UTC),
-        "limit": limit,
-        "max_bytes": MAX_PAGE_BYTES,
-    }
-    with engine.begin() as connection:
+    with connect_with_autocommit(engine) as connection:
+        caller = authenticate_token(connection, token)
+        parameters = {
+            "group_id": caller.sync_group_id,
+            "since": since.astimezone(UTC),
+            "limit": limit,
+            "max_bytes": MAX_PAGE_BYTES,
+        }
         page = connection.execute(SELECT_PAGE, parameters).one()
     cursor = format_cursor(page.last_changed_at or since)
     has_more = json.dumps(page.has_more)

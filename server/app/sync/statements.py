@@ -1,120 +1,55 @@
-"""The SQL statements of a push and a pull, built once at import."""
+"""The SQL statements of a push and a pull.
 
-from datetime import timedelta
+They are SQL text because SQLAlchemy's expression language has no ROWS FROM.
+"""
 
-from sqlalchemy import (
-    JSON,
-    Boolean,
-    DateTime,
-    Executable,
-    Integer,
-    Interval,
-    Text,
-    Uuid,
-    bindparam,
-    cast,
-    column,
-    func,
-    literal,
-    select,
-    true,
-    update,
-)
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 
-from app.devices.models import sync_groups
-from app.sync.models import records
+# Locks the group, reserves one microsecond per record, and returns the start of that range.
+RESERVE_CHANGE_RANGE = text("""
+    UPDATE sync_groups
+    SET last_changed_at =
+        greatest(clock_timestamp(), last_changed_at) + :record_count * interval '1 microsecond'
+    WHERE id = :group_id
+    RETURNING last_changed_at - :record_count * interval '1 microsecond'
+""")
 
-MICROSECOND = literal(timedelta(microseconds=1), Interval)
-GROUP_ID = bindparam("group_id", type_=Uuid)
+# Stores each element of the array `records_json` that is newer than its stored version.
+# ROWS FROM pairs an element's text with its parsed fields.
+UPSERT_RECORDS = text("""
+    INSERT INTO records (sync_group_id, type, id, updated_at, deleted, changed_at, payload)
+    SELECT :group_id, type, id, updated_at, deleted,
+           :range_start + position * interval '1 microsecond', payload
+    FROM ROWS FROM (
+        json_array_elements_text(CAST(:records_json AS json)),
+        json_to_recordset(CAST(:records_json AS json))
+            AS (type text, id text, "updatedAt" timestamptz, deleted boolean)
+    ) WITH ORDINALITY AS batch (payload, type, id, updated_at, deleted, position)
+    ON CONFLICT (sync_group_id, type, id) DO UPDATE
+    SET updated_at = excluded.updated_at,
+        deleted = excluded.deleted,
+        changed_at = excluded.changed_at,
+        payload = excluded.payload
+    WHERE excluded.updated_at > records.updated_at
+""")
 
-
-def build_reserve_statement() -> Executable:
-    """Lock the group, reserve `record_count` microseconds, and return the range's start."""
-    duration = MICROSECOND * bindparam("record_count", type_=Integer)
-    start = func.greatest(func.clock_timestamp(), sync_groups.c.last_changed_at)
-    return (
-        update(sync_groups)
-        .where(sync_groups.c.id == GROUP_ID)
-        .values(last_changed_at=start + duration)
-        .returning(sync_groups.c.last_changed_at - duration)
+# Returns one row for the page of records changed after `since`. A page ends after `limit`
+# records, or with the record that reaches `max_bytes`. One more is read to compute `has_more`.
+SELECT_PAGE = text("""
+    WITH candidates AS (
+        SELECT payload, changed_at,
+               row_number() OVER running <= :limit
+               AND sum(octet_length(payload)) OVER running - octet_length(payload) < :max_bytes
+               AS is_in_page
+        FROM records
+        WHERE sync_group_id = :group_id AND changed_at > :since
+        WINDOW running AS (ORDER BY changed_at ROWS UNBOUNDED PRECEDING)
+        ORDER BY changed_at
+        LIMIT :limit + 1
     )
-
-
-def build_upsert_statement() -> Executable:
-    """Store each element of the array `records_json` that is newer than its stored version."""
-    elements = (
-        func.json_array_elements(cast(bindparam("records_json", type_=Text), JSON))
-        .table_valued("value", with_ordinality="position")
-        .render_derived()
-    )
-    fields = (
-        func.json_to_record(elements.c.value)
-        .table_valued(
-            column("type", Text),
-            column("id", Text),
-            column("updatedAt", DateTime(timezone=True)),
-            column("deleted", Boolean),
-        )
-        .render_derived(with_types=True)
-    )
-    range_start = bindparam("range_start", type_=DateTime(timezone=True))
-    rows = select(
-        GROUP_ID,
-        fields.c.type,
-        fields.c.id,
-        fields.c.updatedAt,
-        fields.c.deleted,
-        range_start + MICROSECOND * elements.c.position,
-        cast(elements.c.value, Text),
-    ).join_from(elements, fields, true())
-    statement = insert(records).from_select(
-        ["sync_group_id", "type", "id", "updated_at", "deleted", "changed_at", "payload"], rows
-    )
-    return statement.on_conflict_do_update(
-        constraint=records.primary_key,
-        set_={
-            name: statement.excluded[name]
-            for name in ("updated_at", "deleted", "changed_at", "payload")
-        },
-        where=statement.excluded.updated_at > records.c.updated_at,
-    ).execution_options(preserve_rowcount=True)
-
-
-def build_page_statement() -> Executable:
-    """Return one row that describes the page of records changed after `since`.
-
-    A page ends after `limit` records, or with the record that reaches `max_bytes`.
-    """
-    limit = bindparam("limit", type_=Integer)
-    byte_count = func.octet_length(records.c.payload)
-    running_byte_count = func.sum(byte_count).over(order_by=records.c.changed_at, rows=(None, 0))
-    position = func.row_number().over(order_by=records.c.changed_at, rows=(None, 0))
-    candidates = (
-        select(
-            records.c.payload,
-            records.c.changed_at,
-            position.label("position"),
-            (running_byte_count - byte_count).label("byte_offset"),
-        )
-        .where(records.c.sync_group_id == GROUP_ID, records.c.changed_at > bindparam("since"))
-        .order_by(records.c.changed_at)
-        .limit(limit + 1)
-        .subquery()
-    )
-    is_in_page = (candidates.c.position <= limit) & (
-        candidates.c.byte_offset < bindparam("max_bytes", type_=Integer)
-    )
-    payloads = func.string_agg(candidates.c.payload, ",").aggregate_order_by(
-        candidates.c.changed_at
-    )
-    return select(
-        func.coalesce(payloads.filter(is_in_page), "").label("joined_payloads"),
-        func.max(candidates.c.changed_at).filter(is_in_page).label("last_changed_at"),
-        (func.count().filter(~is_in_page) > 0).label("has_more"),
-    )
-
-
-RESERVE_CHANGE_RANGE = build_reserve_statement()
-UPSERT_RECORDS = build_upsert_statement()
-SELECT_PAGE = build_page_statement()
+    SELECT coalesce(string_agg(payload, ',' ORDER BY changed_at) FILTER (WHERE is_in_page), '')
+               AS joined_payloads,
+           max(changed_at) FILTER (WHERE is_in_page) AS last_changed_at,
+           count(*) FILTER (WHERE NOT is_in_page) > 0 AS has_more
+    FROM candidates
+""")

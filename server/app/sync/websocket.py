@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from sqlalchemy import Engine
 
 from app.database import DatabaseEngine
-from app.devices.authentication import AuthenticatedDevice, authenticate_token
+from app.devices.authentication import AuthenticatedDevice, get_current_device
 from app.errors import DATABASE_UNAVAILABLE_ERRORS, InvalidTokenError
 from app.events import EventListener
 from app.sync.schemas import SocketAuthentication
@@ -51,7 +51,7 @@ async def receive_token(websocket: WebSocket) -> str:
 
 async def authenticate_socket(engine: Engine, token: str) -> AuthenticatedDevice:
     try:
-        return await run_in_threadpool(authenticate_token, engine, token)
+        return await run_in_threadpool(get_current_device, engine, token)
     except InvalidTokenError:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "Invalid token") from None
     except DATABASE_UNAVAILABLE_ERRORS:

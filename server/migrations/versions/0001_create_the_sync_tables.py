@@ -86,12 +86,6 @@ def upgrade() -> None:
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("payload", sa.Text(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["sync_group_id"],
-            ["sync_groups.id"],
-            name=op.f("fk_records_sync_group_id"),
-            ondelete="CASCADE",
-        ),
         sa.PrimaryKeyConstraint("sync_group_id", "type", "id", name=op.f("pk_records")),
     )
     op.create_index(
