@@ -1,5 +1,5 @@
 import { countDaysBetween, isSameMonth } from './dates';
-import { divideAmount, subtractAmounts, sumAmounts } from './money';
+import { createMemoizedSum, divideAmount, subtractAmounts, sumAmounts } from './money';
 import {
   isEndStatus,
   type Amount,
@@ -95,15 +95,19 @@ export function getUnitCount(costs: ItemCosts, mode: TrackingMode): number {
   return mode === 'day' ? costs.dayCount : costs.usageCount;
 }
 
+// Logging a use creates a new list of summaries but changes neither of these totals.
+const sumNetCostAmounts = createMemoizedSum();
+const sumCostPerDayAmounts = createMemoizedSum();
+
 /** `summaries` must share one currency. */
 export function sumNetCosts(summaries: readonly ItemSummary[]): Amount {
-  return sumAmounts(summaries.map(({ costs }) => costs.netCost));
+  return sumNetCostAmounts(summaries.map(({ costs }) => costs.netCost));
 }
 
 /** The cost per day of the active and idle items. `summaries` must share one currency. */
 export function sumOwnedCostPerDay(summaries: readonly ItemSummary[]): Amount {
   const ownedSummaries = summaries.filter(({ item }) => !isEndStatus(item.status));
-  return sumAmounts(ownedSummaries.map(({ costs }) => costs.costPerDay));
+  return sumCostPerDayAmounts(ownedSummaries.map(({ costs }) => costs.costPerDay));
 }
 
 /** The prices of the `currency` items bought in the month of `today`. */

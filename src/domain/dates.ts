@@ -7,6 +7,7 @@ import type { CalendarDate, Timestamp } from './records';
 dayjs.extend(utc);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 /** The date of `instant` in the device's time zone. */
 export function toCalendarDate(instant: Date | Timestamp): CalendarDate {
@@ -19,7 +20,8 @@ export function toLocalInstant(date: CalendarDate, hour = 0): Date {
 }
 
 export function isCalendarDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && dayjs.utc(text).format(DATE_FORMAT) === text;
+  // A day that the month lacks parses as NaN or as a day of the next month.
+  return DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 /** Negative when `end` precedes `start`. */

@@ -15,15 +15,22 @@ export interface AmountContext {
   currency: CurrencyCode;
 }
 
+/** Symbols in everyday use that `Intl` does not write. */
+const EVERYDAY_SYMBOLS: Record<CurrencyCode, string> = { CNY: '元', JPY: '円', TWD: '元' };
+
 /** Removes the code or a symbol of `currency` from the start or the end of `text`. */
 function removeCurrencySymbol(text: string, { locale, currency }: AmountContext): string {
   if (/^[\d.,]*$/.test(text)) return text;
+  const narrowSymbol = getCurrencyAffix(locale, currency, 'narrowSymbol').text;
   const symbols = [
     currency,
+    EVERYDAY_SYMBOLS[currency] ?? currency,
     getCurrencyAffix(locale, currency, 'name').text,
     getCurrencyAffix(locale, currency).text,
     getCurrencyAffix('en', currency).text,
-    getCurrencyAffix(locale, currency, 'narrowSymbol').text,
+    narrowSymbol,
+    // With the country's code, as in `US$`.
+    currency.slice(0, 2) + narrowSymbol,
   ]
     .map((symbol) => normalizeNumberText(symbol).toUpperCase())
     .sort((first, second) => second.length - first.length);
@@ -70,6 +77,20 @@ export function toAmountText(amount: Amount, { locale, currency }: AmountContext
 
 export function sumAmounts(amounts: readonly Amount[]): Amount {
   return amounts.reduce((total, amount) => total.plus(amount), Big(0)).toFixed();
+}
+
+/** Returns a `sumAmounts` that reuses its last result while the amounts stay the same. */
+export function createMemoizedSum(): typeof sumAmounts {
+  let lastAmounts: readonly Amount[] = [];
+  let lastSum = '0';
+  return (amounts) => {
+    const isUnchanged =
+      amounts.length === lastAmounts.length &&
+      amounts.every((amount, index) => amount === lastAmounts[index]);
+    if (!isUnchanged) lastSum = sumAmounts(amounts);
+    lastAmounts = amounts;
+    return lastSum;
+  };
 }
 
 /** Floored at 0. */

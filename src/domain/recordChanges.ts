@@ -15,14 +15,14 @@ export function buildNewRecord<Type extends RecordType>(
   return { ...fields, ...metadata } as unknown as RecordOfType<Type>;
 }
 
-/** The entries of `values` that differ from `original`. */
+/** The entries of `values` that differ from `original`. An undefined value is no change. */
 export function pickChangedFields<Values extends object>(
   original: object,
   values: Values,
 ): Partial<Values> {
   const originalValues = original as Record<string, unknown>;
   const changedEntries = Object.entries(values).filter(
-    ([field, value]) => value !== originalValues[field],
+    ([field, value]) => value !== undefined && value !== originalValues[field],
   );
   return Object.fromEntries(changedEntries) as Partial<Values>;
 }
@@ -41,11 +41,12 @@ export function applyRecordChanges<R extends AppRecord>(
   changes: RecordChanges<R>,
   now: Date,
 ): R {
-  const changedFields = Object.keys(pickChangedFields(record, changes));
+  const changedValues = pickChangedFields(record, changes);
+  const changedFields = Object.keys(changedValues);
   if (changedFields.length === 0) return record;
   if (changedFields.every((field) => DEVICE_LOCAL_FIELDS.includes(field))) {
-    return { ...record, ...changes };
+    return { ...record, ...changedValues };
   }
   const updatedAt = getNextTimestamp(record.updatedAt, now);
-  return { ...record, ...changes, updatedAt, isDirty: true };
+  return { ...record, ...changedValues, updatedAt, isDirty: true };
 }

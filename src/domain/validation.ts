@@ -58,8 +58,12 @@ export function toOptionalText(text: string): string | null {
 // NUL and lone surrogates cannot be stored by the server.
 const UNSUPPORTED_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
+export function hasUnsupportedCharacter(text: string): boolean {
+  return UNSUPPORTED_CHARACTER.test(text);
+}
+
 export function validateText(text: string, maximum: number): ValidationIssue | null {
-  if (UNSUPPORTED_CHARACTER.test(text)) return { code: 'unsupportedCharacter' };
+  if (hasUnsupportedCharacter(text)) return { code: 'unsupportedCharacter' };
   return [...text.trim()].length > maximum ? { code: 'tooLong', maximum } : null;
 }
 

@@ -55,7 +55,7 @@ function addPartition(
   const table = records[type];
   if (table && isRootRecordType(type) && 'id' in value && value.id === id) {
     table[id] = value;
-  } else if (table && isChildRecordType(type) && Array.isArray(value) && pageIndex >= 0) {
+  } else if (table && isChildRecordType(type) && Array.isArray(value) && pageIndex !== null) {
     const pages = (table[id] ??= []) as unknown[][];
     // An interrupted write can store a page without the one before it.
     while (pages.length < pageIndex) pages.push([]);

@@ -59,6 +59,7 @@ export function createStorageEngine({
   let pendingState: PersistedState | null = null;
   let writeQueue = Promise.resolve();
   let isClosed = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function writeBatches(batches: StorageEntry[][]): Promise<void> {
     for (const batch of batches) {
@@ -78,9 +79,12 @@ export function createStorageEngine({
       try {
         await writeBatches(batches);
       } catch {
+        if (isClosed) return;
         onWriteStatus(true);
         const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-        await new Promise((resolve) => setTimeout(resolve, delayMs));
+        await new Promise((resolve) => {
+          retryTimer = setTimeout(resolve, delayMs);
+        });
         continue;
       }
       writtenState = snapshot;
@@ -100,6 +104,7 @@ export function createStorageEngine({
     removeItem: () => Promise.reject(new Error('The storage engine does not support purging')),
     close() {
       isClosed = true;
+      clearTimeout(retryTimer);
     },
   };
 }

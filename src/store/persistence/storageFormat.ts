@@ -22,12 +22,13 @@ export interface PartitionAddress {
   type: string;
   /** The record's `id`, or the `itemId` of a page. */
   id: string;
-  pageIndex: number;
+  /** Null when the key does not end in one. */
+  pageIndex: number | null;
 }
 
 export function parsePartitionKey(key: string): PartitionAddress {
-  const [type = '', id = '', pageIndex] = key.slice(KEY_PREFIX.length).split('/');
-  return { type, id, pageIndex: Number(pageIndex) };
+  const [type = '', id = '', indexText = ''] = key.slice(KEY_PREFIX.length).split('/');
+  return { type, id, pageIndex: /^\d+$/.test(indexText) ? Number(indexText) : null };
 }
 
 /** The root records and pages of `next` whose reference differs from that in `previous`. */
