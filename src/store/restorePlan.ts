@@ -1,0 +1,83 @@
+import { isChildRecord, type AppRecord, type Item } from '@/domain/records';
+import type { BackupRecord } from '@/formats/backupRecords';
+
+import { createRecordLookup, type RecordsState } from './recordsState';
+
+/** The changes that the user will see. Tombstones that hide nothing are not counted. */
+export interface RestoreCounts {
+  addedItems: number;
+  /** The summed quantity of the added usage records. */
+  addedUses: number;
+  updatedItems: number;
+  /** Items that are live here and have a newer tombstone in the backup. */
+  removedItems: number;
+  otherChanges: number;
+  /** Records whose version on this device is newer than the backup's. */
+  keptEdits: number;
+}
+
+export interface RestorePlan {
+  /** The backup's absent and newer records, marked dirty. */
+  records: AppRecord[];
+  /** This device's tombstones of items that are live in the backup. */
+  deletedItems: Item[];
+  counts: RestoreCounts;
+}
+
+function toDirtyRecord(record: BackupRecord): AppRecord {
+  return record.type === 'item'
+    ? { ...record, isDirty: true, photoPath: null }
+    : { ...record, isDirty: true };
+}
+
+function countChange(counts: RestoreCounts, record: AppRecord, stored?: AppRecord): void {
+  const isLiveHere = stored !== undefined && !stored.deleted;
+  if (record.deleted && !isLiveHere) return;
+
+  if (record.type === 'item') {
+    if (record.deleted) counts.removedItems += 1;
+    else if (isLiveHere) counts.updatedItems += 1;
+    else counts.addedItems += 1;
+  } else if (record.type === 'usageRecord' && !isLiveHere) {
+    counts.addedUses += record.quantity;
+  } else {
+    counts.otherChanges += 1;
+  }
+}
+
+/** Compares a backup with the stored records. A stored record that is as new or newer is kept. */
+export function planRestore(
+  state: RecordsState,
+  backupRecords: readonly BackupRecord[],
+): RestorePlan {
+  const findStored = createRecordLookup(state);
+  const hiddenItemIds = new Set(
+    backupRecords.filter(({ type, deleted }) => type === 'item' && deleted).map(({ id }) => id),
+  );
+  const records: AppRecord[] = [];
+  const deletedItems: Item[] = [];
+  const counts: RestoreCounts = {
+    addedItems: 0,
+    addedUses: 0,
+    updatedItems: 0,
+    removedItems: 0,
+    otherChanges: 0,
+    keptEdits: 0,
+  };
+
+  for (const backupRecord of backupRecords) {
+    const record = toDirtyRecord(backupRecord);
+    const stored = findStored(record);
+    if (!stored || record.updatedAt > stored.updatedAt) {
+      // Spread over `stored`, which keeps an item's photo.
+      records.push(stored ? { ...stored, ...backupRecord, isDirty: true } : record);
+      const isHidden = isChildRecord(record) && hiddenItemIds.has(record.itemId);
+      if (!isHidden) countChange(counts, record, stored);
+    } else if (stored.type === 'item' && stored.deleted && !record.deleted) {
+      deletedItems.push(stored);
+    } else if (stored.updatedAt > record.updatedAt) {
+      counts.keptEdits += 1;
+    }
+  }
+  return { records, deletedItems, counts };
+}
