@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { getConfig, type ExpoConfig } from 'expo/config';
 
-const { name, slug, scheme, version } = getConfig(path.resolve(__dirname, '..'), {
+const { name, slug, scheme, version, ios, android } = getConfig(path.resolve(__dirname, '..'), {
   skipPlugins: true,
 }).exp;
 
@@ -11,6 +11,9 @@ const config: ExpoConfig = {
   slug,
   scheme,
   version,
+  // Expo CLI opens the installed development build by these identifiers.
+  ios: { bundleIdentifier: ios?.bundleIdentifier },
+  android: { package: android?.package },
   platforms: ['ios', 'android', 'web'],
   web: { favicon: '../assets/icon.png' },
 };

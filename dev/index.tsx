@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Suspense, use, type ComponentProps, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { App } from '@/App';
 
@@ -8,7 +9,7 @@ import { applyOptions, type DevPlatform } from './applyOptions';
 // Loaded with `require`, because the phone's modules throw when a browser evaluates them.
 const { loadPlatform }: { loadPlatform(): Promise<DevPlatform> } =
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  require('./browser/loadPlatform');
+  Platform.OS === 'web' ? require('./browser/loadPlatform') : require('./phone/loadPlatform');
 
 async function loadAppProps(): Promise<ComponentProps<typeof App>> {
   const platform = await loadPlatform();
