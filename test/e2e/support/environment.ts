@@ -16,7 +16,9 @@ export function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
+    .flatMap((directory: string) =>
+      CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
+    )
     .find(existsSync);
   if (executablePath) return executablePath;
   throw new Error(`PATH has none of ${CHROMIUM_COMMANDS.join(', ')}; set CHROMIUM_PATH`);
