@@ -7,7 +7,7 @@ import {
   type StatusChange,
 } from '@/domain/items';
 import { pickChangedFields } from '@/domain/recordChanges';
-import type { CalendarDate, Item, UsageRecord } from '@/domain/records';
+import type { Item, UsageRecord } from '@/domain/records';
 
 import { selectStatusEvents } from './itemSelectors';
 import { createRecord, updateRecord } from './recordThunks';
@@ -18,13 +18,14 @@ export function addItem(fields: NewItemFields): AppThunk<Item> {
     dispatch(createRecord('item', fillItemDefaults(fields, clock.now())));
 }
 
-/** Logs one use, by default on the latest date allowed, which for an owned item is today. */
-export function logUsage(item: Item, date?: CalendarDate): AppThunk<UsageRecord> {
+export type UsageDetails = Partial<Pick<UsageRecord, 'date' | 'quantity' | 'note'>>;
+
+/** Logs a use: by default one, on the latest date allowed, which for an owned item is today. */
+export function logUsage(item: Item, details: UsageDetails = {}): AppThunk<UsageRecord> {
   return (dispatch, _getState, { clock }) => {
-    const usageDate = date ?? getLatestUsageDate(item, toCalendarDate(clock.now()));
-    return dispatch(
-      createRecord('usageRecord', { itemId: item.id, date: usageDate, quantity: 1, note: null }),
-    );
+    const date = getLatestUsageDate(item, toCalendarDate(clock.now()));
+    const fields = { itemId: item.id, date, quantity: 1, note: null, ...details };
+    return dispatch(createRecord('usageRecord', fields));
   };
 }
 

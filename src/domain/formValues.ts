@@ -1,0 +1,17 @@
+import { parseCount } from './counts';
+import { parseAmount, type AmountContext } from './money';
+import type { Amount } from './records';
+
+// These convert the text of a form that has passed validation, and throw for any other text.
+
+export function readAmount(text: string, context: AmountContext): Amount {
+  const { amount, error } = parseAmount(text, context);
+  if (error !== undefined) throw new Error(`Amount text was not validated: ${error}`);
+  return amount;
+}
+
+export function readCount(text: string, locale: string): number {
+  const count = parseCount(text, locale);
+  if (count === null) throw new Error('Count text was not validated');
+  return count;
+}

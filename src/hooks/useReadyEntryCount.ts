@@ -1,0 +1,3 @@
+export function useReadyEntryCount(): number {
+  return 0;
+}

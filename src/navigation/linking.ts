@@ -1,0 +1,40 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { StackParams } from '@/routes';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['wellworn://'],
+  config: {
+    // A screen opened by a link has the tabs beneath it to go back to.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Items: '',
+          CoolingOff: 'cooling-off',
+          Insights: 'insights',
+          Settings: 'settings',
+        },
+      },
+      ItemDetail: 'items/:itemId',
+      ItemEditor: 'edit-item',
+      UsageLog: 'items/:itemId/uses',
+      ShareCard: 'items/:itemId/share',
+      Trend: 'items/:itemId/trend',
+      LogSeveral: 'log-several',
+      Compare: 'compare',
+      CoolingEntry: 'cooling-off/:entryId',
+      CoolingEditor: 'edit-entry',
+      Calculator: 'calculator',
+      Allowances: 'settings/allowances',
+      Language: 'settings/language',
+      Privacy: 'settings/privacy',
+      CloudSync: 'settings/sync',
+      Backup: 'settings/backup',
+      Import: 'settings/import',
+      Export: 'settings/export',
+      Widgets: 'settings/widgets',
+      Paywall: 'plus',
+    },
+  },
+};

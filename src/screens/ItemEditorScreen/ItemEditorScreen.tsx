@@ -1,0 +1,111 @@
+import { Formik } from 'formik';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { PriceHeroField } from '@/components/form/PriceHeroField';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { playSuccessHaptic } from '@/components/haptics';
+import { MissingRecordScreen } from '@/components/screen/MissingRecordScreen';
+import { Screen } from '@/components/screen/Screen';
+import { TopBar } from '@/components/screen/TopBar';
+import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import { getDateRange } from '@/domain/dates';
+import { pickChangedFields } from '@/domain/recordChanges';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { useSettings } from '@/hooks/useSettings';
+import { useToday } from '@/hooks/useToday';
+import { useFormatters } from '@/i18n/LocaleProvider';
+import type { ScreenProps } from '@/routes';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { selectExtraCosts, selectItem, selectUsageRecords } from '@/store/itemSelectors';
+import { addItem } from '@/store/itemThunks';
+import { preferencesChanged } from '@/store/preferencesSlice';
+import { updateRecord } from '@/store/recordThunks';
+
+import { buildItemSchema, getInitialValues, toItemFields, type ItemFormValues } from './itemForm';
+import { ItemFormFields } from './ItemFormFields';
+
+export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { locale } = useFormatters();
+  const { defaultCurrency } = useSettings();
+  const today = useToday();
+  const store = useAppStore();
+  const deleteWithUndo = useDeleteWithUndo();
+
+  const itemId = route.params?.itemId ?? '';
+  // Read once: the user's changes are the differences from this version.
+  const [item] = useState(() => selectItem(store.getState(), itemId) ?? null);
+  const extraCosts = useAppSelector((state) => selectExtraCosts(state, itemId));
+  const usageRecords = useAppSelector((state) => selectUsageRecords(state, itemId));
+  const context = useMemo(
+    () => ({ item, extraCosts, usageRange: getDateRange(usageRecords), locale, today }),
+    [item, extraCosts, usageRecords, locale, today],
+  );
+  const [initialValues] = useState(() => getInitialValues(context, defaultCurrency));
+
+  const [deletion, setDeletion] = useState<'none' | 'confirming' | 'done'>('none');
+  // In an effect, so that the discard guard is off by the time the screen is removed.
+  useEffect(() => {
+    if (deletion === 'done') navigation.popToTop();
+  }, [deletion, navigation]);
+
+  function saveItem(values: ItemFormValues): void {
+    const fields = toItemFields(values, context);
+    if (item) {
+      // `deleted` is reset because another device may have deleted the item meanwhile.
+      store.dispatch(updateRecord(item, { ...pickChangedFields(item, fields), deleted: false }));
+    } else {
+      store.dispatch(addItem(fields));
+    }
+    store.dispatch(preferencesChanged({ selectedCurrency: fields.currency }));
+    playSuccessHaptic();
+    navigation.goBack();
+  }
+
+  if (itemId && !item) return <MissingRecordScreen onBack={navigation.goBack} />;
+  return (
+    <Formik
+      initialValues={initialValues}
+      validationSchema={buildItemSchema(context)}
+      onSubmit={saveItem}
+    >
+      <Screen
+        topBar={
+          <TopBar
+            title={item ? t('editor.editTitle') : t('editor.newTitle')}
+            onClose={navigation.goBack}
+          />
+        }
+        hero={<PriceHeroField autoFocus={!item} />}
+        footer={<SubmitButton />}
+      >
+        <ItemFormFields context={context} />
+        {item && (
+          <Button
+            label={t('editor.delete')}
+            icon="trash-can-outline"
+            variant="danger"
+            onPress={() => setDeletion('confirming')}
+          />
+        )}
+        {item && deletion === 'confirming' && (
+          <ConfirmSheet
+            title={t('editor.deleteTitle', { name: item.name })}
+            message={t('editor.deleteMessage')}
+            confirmLabel={t('common.delete')}
+            isDestructive
+            onConfirm={() => {
+              deleteWithUndo(item, t('editor.deleted', { name: item.name }));
+              setDeletion('done');
+            }}
+            onCancel={() => setDeletion('none')}
+          />
+        )}
+        <DiscardGuard isEnabled={deletion !== 'done'} />
+      </Screen>
+    </Formik>
+  );
+}
