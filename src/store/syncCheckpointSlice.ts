@@ -8,6 +8,7 @@ export interface SyncCheckpoint {
   deviceId: string | null;
   /** Opaque: parsing it as a `Date` would drop its microseconds. */
   cursor: string | null;
+  /** When a finished pull last moved `cursor`. Null until the first pull has finished. */
   lastSyncedAt: Timestamp | null;
 }
 
