@@ -27,6 +27,9 @@ class ServerSettings(BaseSettings):
             raise ValueError(message) from None
         if url.drivername not in ("postgresql", "postgres") or not url.database:
             raise ValueError(message)
+        # The rest of such a password would be parsed as the host, which error messages print.
+        if url.host and "@" in url.host:
+            raise ValueError("DATABASE_URL must encode an @ in the password as %40")
         return value
 
     @field_validator("cors_origins", mode="before")

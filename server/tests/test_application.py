@@ -70,9 +70,12 @@ def test_configured_origin_can_read_retry_after(create_client):
     assert response.headers["Access-Control-Expose-Headers"] == "Retry-After"
 
 
-def test_invalid_database_url_error_omits_password():
-    with pytest.raises(ValidationError, match="DATABASE_URL must have the form") as error:
-        ServerSettings(database_url="mysql://user:hunter2@localhost/wellworn")
+@pytest.mark.parametrize(
+    "url", ["mysql://user:hunter2@localhost/wellworn", "postgresql://user:a@hunter2@localhost/db"]
+)
+def test_invalid_database_url_error_omits_password(url):
+    with pytest.raises(ValidationError, match="DATABASE_URL must") as error:
+        ServerSettings(database_url=url)
 
     assert "hunter2" not in str(error.value)
 

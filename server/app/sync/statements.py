@@ -35,6 +35,8 @@ UPSERT_RECORDS = text("""
 
 # Returns one row for the page of records changed after `since`. A page ends after `limit`
 # records, or with the record that reaches `max_bytes`. One more is read to compute `has_more`.
+# The subqueries hide `since` and `limit` from the planner, so it caches one ordered index scan.
+# Otherwise it underestimates a large group and sorts all its remaining records for every page.
 SELECT_PAGE = text("""
     WITH candidates AS (
         SELECT payload, changed_at,
@@ -42,10 +44,10 @@ SELECT_PAGE = text("""
                AND sum(octet_length(payload)) OVER running - octet_length(payload) < :max_bytes
                AS is_in_page
         FROM records
-        WHERE sync_group_id = :group_id AND changed_at > :since
+        WHERE sync_group_id = :group_id AND changed_at > (SELECT :since)
         WINDOW running AS (ORDER BY changed_at ROWS UNBOUNDED PRECEDING)
         ORDER BY changed_at
-        LIMIT :limit + 1
+        LIMIT (SELECT :limit + 1)
     )
     SELECT coalesce(string_agg(payload, ',' ORDER BY changed_at) FILTER (WHERE is_in_page), '')
                AS joined_payloads,
