@@ -25,7 +25,7 @@ async function launchApp(services, { initialUrl, window }) {
   const { openUrl, setAppState } = connectSystemEvents({ initialUrl, window });
   const { unmount } = render(<App services={services} nativeComponents={fakeNativeComponents} />);
   await screen.findAllByRole(
-    'button',
+    /^(button|heading|tab)$/,
     { includeHiddenElements: true },
     { timeout: LAUNCH_TIMEOUT_MS, interval: 5 },
   );

@@ -8,6 +8,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => require('../fakes/bottomSheet').fakeBottomSheet);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // The measurements of FlashList's own jestSetup, whose other mock names a missing export.

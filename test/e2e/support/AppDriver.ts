@@ -100,6 +100,7 @@ export class AppDriver {
   }
 
   private async waitForLaunch() {
-    await this.page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+    const content = this.page.getByRole('button').or(this.page.getByRole('tab'));
+    await content.first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 }
