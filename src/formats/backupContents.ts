@@ -2,7 +2,7 @@ import type { BackupRecord } from './backupRecords';
 
 export interface BackupContents {
   itemCount: number;
-  /** The summed quantity of the logged uses of live items. */
+  /** The uses of live items, with those from before tracking began. */
   usageCount: number;
   coolingEntryCount: number;
 }
@@ -15,6 +15,7 @@ export function countBackupContents(records: readonly BackupRecord[]): BackupCon
   const contents = { itemCount: itemIds.size, usageCount: 0, coolingEntryCount: 0 };
   for (const record of records) {
     if (record.deleted) continue;
+    if (record.type === 'item') contents.usageCount += record.initialUsageCount;
     if (record.type === 'coolingEntry') contents.coolingEntryCount += 1;
     if (record.type === 'usageRecord' && itemIds.has(record.itemId)) {
       contents.usageCount += record.quantity;

@@ -149,6 +149,10 @@ describe('countBackupContents', () => {
     });
   });
 
+  it('includes the uses from before tracking began', () => {
+    expect(countBackupContents([buildItem({ initialUsageCount: 40 })]).usageCount).toBe(40);
+  });
+
   it('leaves out a deleted item and its uses', () => {
     const records = [{ ...item, deleted: true }, buildUsageRecord(item)];
     expect(countBackupContents(records)).toMatchObject({ itemCount: 0, usageCount: 0 });

@@ -6,7 +6,7 @@ import { createRecordLookup, type RecordsState } from './recordsState';
 /** The changes that the user will see. Tombstones that hide nothing are not counted. */
 export interface RestoreCounts {
   addedItems: number;
-  /** The summed quantity of the added usage records. */
+  /** The quantities of added usage records and the `initialUsageCount` of added items. */
   addedUses: number;
   updatedItems: number;
   /** Items that are live here and have a newer tombstone in the backup. */
@@ -24,6 +24,11 @@ export interface RestorePlan {
   counts: RestoreCounts;
 }
 
+/** Whether applying `counts` changes anything that the user can see. */
+export function hasVisibleChanges({ keptEdits: _keptEdits, ...changes }: RestoreCounts): boolean {
+  return Object.values(changes).some((count) => count > 0);
+}
+
 function toDirtyRecord(record: BackupRecord): AppRecord {
   return record.type === 'item'
     ? { ...record, isDirty: true, photoPath: null }
@@ -34,10 +39,11 @@ function countChange(counts: RestoreCounts, record: AppRecord, stored?: AppRecor
   const isLiveHere = stored !== undefined && !stored.deleted;
   if (record.deleted && !isLiveHere) return;
 
-  if (record.type === 'item') {
-    if (record.deleted) counts.removedItems += 1;
-    else if (isLiveHere) counts.updatedItems += 1;
-    else counts.addedItems += 1;
+  if (record.type === 'item' && isLiveHere) {
+    counts[record.deleted ? 'removedItems' : 'updatedItems'] += 1;
+  } else if (record.type === 'item') {
+    counts.addedItems += 1;
+    counts.addedUses += record.initialUsageCount;
   } else if (record.type === 'usageRecord' && !isLiveHere) {
     counts.addedUses += record.quantity;
   } else {
@@ -69,8 +75,8 @@ export function planRestore(
     const record = toDirtyRecord(backupRecord);
     const stored = findStored(record);
     if (!stored || record.updatedAt > stored.updatedAt) {
-      // Spread over `stored`, which keeps an item's photo.
-      records.push(stored ? { ...stored, ...backupRecord, isDirty: true } : record);
+      const isStoredItem = record.type === 'item' && stored?.type === 'item';
+      records.push(isStoredItem ? { ...record, photoPath: stored.photoPath } : record);
       const isHidden = isChildRecord(record) && hiddenItemIds.has(record.itemId);
       if (!isHidden) countChange(counts, record, stored);
     } else if (stored.type === 'item' && stored.deleted && !record.deleted) {
