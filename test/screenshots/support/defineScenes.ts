@@ -39,7 +39,7 @@ async function captureScene(page, scene, variant) {
  */
 export function defineScenes(scenes) {
   for (const variant of VARIANTS) {
-    test.describe(() => {
+    test.describe(variant.name, () => {
       test.use({ viewport: variant.viewport, colorScheme: variant.colorScheme ?? 'light' });
       for (const scene of scenes) {
         test(scene.name, { tag: `@${variant.name}` }, ({ page }) =>
