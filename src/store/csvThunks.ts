@@ -1,7 +1,7 @@
 import type { CalendarDate, Item } from '@/domain/records';
 import { buildImportedRecords } from '@/formats/csv/buildRecords';
 import { formatItemsCsv } from '@/formats/csv/exportCsv';
-import type { ItemDraft } from '@/formats/csv/importTypes';
+import type { AcceptedRow } from '@/formats/csv/importTypes';
 import { mapInBatches, type BatchOptions } from '@/formats/csv/mapInBatches';
 
 import { selectExtraCosts, selectItemSummaries } from './itemSelectors';
@@ -11,18 +11,18 @@ import { updateRecords } from './recordThunks';
 import type { AppThunk } from './rootReducer';
 
 /**
- * Stores every draft in one action and selects the first one's currency tab. Resolves with null,
+ * Stores every row in one action and selects the first one's currency tab. Resolves with null,
  * having stored nothing, when `options.signal` is aborted.
  */
 export function importItems(
-  drafts: readonly ItemDraft[],
+  rows: readonly AcceptedRow[],
   options?: BatchOptions,
 ): AppThunk<Promise<Item[] | null>> {
   return async (dispatch, _getState, { clock, createId }) => {
     const now = clock.now();
     const imported = await mapInBatches(
-      drafts,
-      (draft) => buildImportedRecords(draft, createId, now),
+      rows,
+      (row) => buildImportedRecords(row, createId, now),
       options,
     );
     if (!imported) return null;

@@ -16,9 +16,7 @@ function buildRecords(lines, overrides = {}) {
   const { roles } = readCsv([HEADER, 'Coat']);
   return readCsv([HEADER, ...lines], { roles, ...overrides })
     .rows.filter((row) => row.itemFields)
-    .map(({ itemFields, values }) =>
-      buildImportedRecords({ itemFields, extraCosts: values.extraCosts }, createTestId, NOW),
-    );
+    .map((row) => buildImportedRecords(row, createTestId, NOW));
 }
 
 describe('buildImportedRecords', () => {

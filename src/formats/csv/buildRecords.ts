@@ -4,7 +4,7 @@ import { fillItemDefaults } from '@/domain/items';
 import { buildNewRecord } from '@/domain/recordChanges';
 import type { ExtraCost, Item, StatusEvent } from '@/domain/records';
 
-import type { ItemDraft } from './importTypes';
+import type { AcceptedRow } from './importTypes';
 
 export interface ImportedRecords {
   item: Item;
@@ -14,13 +14,13 @@ export interface ImportedRecords {
 
 /** A spreadsheet does not date its extra costs, so they take the purchase date. */
 export function buildImportedRecords(
-  draft: ItemDraft,
+  row: AcceptedRow,
   createId: () => string,
   now: Date,
 ): ImportedRecords {
-  const item = buildNewRecord('item', createId(), fillItemDefaults(draft.itemFields, now), now);
+  const item = buildNewRecord('item', createId(), fillItemDefaults(row.itemFields, now), now);
   const { id: itemId, purchaseDate, status, statusDate, saleProceeds: proceeds } = item;
-  const extraCosts = draft.extraCosts.map((cost) =>
+  const extraCosts = row.values.extraCosts.map((cost) =>
     buildNewRecord('extraCost', createId(), { itemId, date: purchaseDate, ...cost }, now),
   );
   const statusEvents = statusDate
@@ -36,9 +36,9 @@ export function buildImportedRecords(
   return { item, extraCosts, statusEvents };
 }
 
-/** The item and the costs that importing `draft` at `now` would give. */
-export function previewDraft(draft: ItemDraft, now: Date): { item: Item; costs: ItemCosts } {
-  const { item, extraCosts } = buildImportedRecords(draft, () => 'preview', now);
+/** The item and the costs that importing `row` at `now` would give. */
+export function previewRow(row: AcceptedRow, now: Date): { item: Item; costs: ItemCosts } {
+  const { item, extraCosts } = buildImportedRecords(row, () => 'preview', now);
   const today = toCalendarDate(now);
   return { item, costs: calculateItemCosts({ item, usageRecords: [], extraCosts, today }) };
 }

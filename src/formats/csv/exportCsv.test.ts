@@ -9,7 +9,7 @@ import { ITEM_STATUSES } from '@/domain/records';
 
 import { buildExtraCost, buildItem, buildUsageRecord, NOW, TODAY } from '../../../test/builders';
 import { readCsv } from '../../../test/csv';
-import { previewDraft } from './buildRecords';
+import { previewRow } from './buildRecords';
 import { formatItemsCsv } from './exportCsv';
 
 function toExportedItem(item, { usageRecords = [], extraCosts = [] } = {}) {
@@ -141,9 +141,8 @@ describe('export then import', () => {
       fc.array(exportedItem, { minLength: 1, maxLength: 6 }),
       locales,
       (exported, locale) => {
-        const imported = readCsv(formatItemsCsv(exported), { locale }).rows.map(
-          ({ itemFields, values }) =>
-            previewDraft({ itemFields, extraCosts: values.extraCosts }, NOW),
+        const imported = readCsv(formatItemsCsv(exported), { locale }).rows.map((row) =>
+          previewRow(row, NOW),
         );
 
         expect(imported).toMatchObject(

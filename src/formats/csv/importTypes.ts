@@ -145,7 +145,10 @@ export interface ImportRow {
   itemFields: NewItemFields | null;
 }
 
-export interface ItemDraft {
+export interface AcceptedRow extends ImportRow {
   itemFields: NewItemFields;
-  extraCosts: readonly ImportedExtraCost[];
+}
+
+export function isAcceptedRow(row: ImportRow): row is AcceptedRow {
+  return row.itemFields !== null;
 }

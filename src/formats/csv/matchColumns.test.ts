@@ -47,6 +47,12 @@ describe('matchColumns', () => {
     expect(roles).toEqual(['name', 'noteLine', 'noteLine', 'price']);
   });
 
+  it('matches a column of malformed dates, so that each reports its cause', () => {
+    expect(readCsv(['Name,Price,Date', 'Coat,5,2024-02-30']).problems).toEqual([
+      '2 error invalidDate',
+    ]);
+  });
+
   it('matches columns with unknown headers by their values', () => {
     const { roles } = readCsv(['Kiedy,Ile,Rzecz,Waluta', '31.01.2024,"12,50",Płaszcz,PLN']);
     expect(roles).toEqual(['purchaseDate', 'price', 'name', 'currency']);

@@ -9,7 +9,7 @@ import {
   isFreeKeyword,
   isPlaceholder,
 } from './cellKeywords';
-import { findCurrency } from './currencyCells';
+import { findCurrency, findHeaderSymbol } from './currencyCells';
 import { isZeroDate, listDateReadings } from './dateCells';
 import type {
   ColumnRole,
@@ -30,8 +30,8 @@ import { parseNumber, splitNumberText } from './numberCells';
 import { listColumnTexts } from './readTable';
 
 const SAMPLE_SIZE = 60;
-// A column without values yields to any column that has them.
-const EMPTY_COLUMN_FACTOR = 0.3;
+// A column without fitting values yields to any column that has them.
+const LAST_CHOICE_FACTOR = 0.3;
 
 interface Column {
   index: number;
@@ -94,9 +94,10 @@ function assignByHeaders(columns: Column[], context: ImportContext): (ImportFiel
   const candidates = columns.flatMap((column) =>
     matchHeader(column.header).flatMap(({ field, score }) => {
       const fits = isMajority(column, (text) => fitsField(field, text, column.header, context));
-      // Any text is a valid name, so numeric names only make a column the last choice.
-      if (!fits && (field !== 'name' || score < 2)) return [];
-      const factor = fits && column.samples.length > 0 ? 1 : EMPTY_COLUMN_FACTOR;
+      // Malformed figures under a field's own header are matched last, so that each reports its
+      // cause. Words, such as `cheap` under `Cost`, are another kind of column.
+      if (!fits && (score < 2 || !isMajority(column, (text) => /\d/.test(text)))) return [];
+      const factor = fits && column.samples.length > 0 ? 1 : LAST_CHOICE_FACTOR;
       return [{ column, field, score: score * factor }];
     }),
   );
@@ -179,16 +180,31 @@ export function assignRole(
   });
 }
 
+/** The currency that the price column's header or most of its values name, or null. */
+function detectCurrency(
+  table: CsvTable,
+  priceIndex: number,
+  preferred: CurrencyCode,
+): CurrencyCode | null {
+  const units = sampleColumn(table, priceIndex).map((text) => splitNumberText(text).unit);
+  const commonUnit = units.find(
+    (unit) => units.filter((other) => other === unit).length * 2 > units.length,
+  );
+  const symbol = findHeaderSymbol(table.headers[priceIndex] ?? '') || commonUnit;
+  return symbol ? findCurrency(symbol, preferred) : null;
+}
+
 export function createDefaultOptions(
   table: CsvTable,
   currency: CurrencyCode,
   context: ImportContext,
 ): ImportOptions {
+  const roles = matchColumns(table, context);
   return {
-    roles: matchColumns(table, context),
+    roles,
     decimalSeparators: {},
     dateOrders: {},
-    currency,
+    currency: detectCurrency(table, roles.indexOf('price'), currency) ?? currency,
     trackingMode: null,
     fallbackPrice: null,
     fallbackDate: null,

@@ -101,6 +101,13 @@ describe('the currency', () => {
     },
   );
 
+  it.each([
+    [['12', '€5', '€7'], 'EUR'],
+    [['12', '5', '€7'], 'USD'],
+  ])('of a bare number follows most of the column %j', (cells, expected) => {
+    expect(readColumn('Price', cells).items[0].currency).toBe(expected);
+  });
+
   it('comes from a currency column in any letter case', () => {
     expect(readColumn('Currency', ['chf']).items[0].currency).toBe('CHF');
   });

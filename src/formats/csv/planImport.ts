@@ -1,10 +1,17 @@
 import {
+  isAcceptedRow,
   isFormatQuestion,
+  type AcceptedRow,
   type ImportRow,
-  type ItemDraft,
   type ProblemCode,
   type ProblemSeverity,
 } from './importTypes';
+
+export interface ProblemOccurrence {
+  row: ImportRow;
+  /** The cell's text. */
+  text: string;
+}
 
 /** The rows that share one cause in one column. */
 export interface ProblemGroup {
@@ -12,17 +19,11 @@ export interface ProblemGroup {
   code: ProblemCode;
   severity: ProblemSeverity;
   columnIndex: number | null;
-  occurrences: { row: ImportRow; text: string }[];
-}
-
-export interface PlannedItem extends ItemDraft {
-  rowNumber: number;
+  occurrences: ProblemOccurrence[];
 }
 
 export interface ImportPlan {
-  items: PlannedItem[];
-  /** Rows with an error, not counting skipped duplicates. */
-  rejectedCount: number;
+  acceptedRows: AcceptedRow[];
   /** In the order of their first row. */
   problemGroups: ProblemGroup[];
 }
@@ -32,17 +33,11 @@ export function planImport(
   rows: readonly ImportRow[],
   skippedRows: ReadonlySet<ImportRow>,
 ): ImportPlan {
-  const items: PlannedItem[] = [];
   const groupsByKey = new Map<string, ProblemGroup>();
   for (const row of rows) {
-    const { rowNumber, itemFields, values } = row;
-    const isSkipped = skippedRows.has(row);
-    if (itemFields && !isSkipped) {
-      items.push({ rowNumber, itemFields, extraCosts: values.extraCosts });
-    }
     for (const { code, severity, columnIndex, text } of row.problems) {
       // A format decides whether a row is a duplicate, so its question stays.
-      if (isSkipped && !isFormatQuestion(code)) continue;
+      if (skippedRows.has(row) && !isFormatQuestion(code)) continue;
       const key = `${code}:${severity}:${columnIndex}`;
       const group = groupsByKey.get(key) ?? { key, code, severity, columnIndex, occurrences: [] };
       group.occurrences.push({ row, text });
@@ -50,8 +45,7 @@ export function planImport(
     }
   }
   return {
-    items,
-    rejectedCount: rows.length - items.length - skippedRows.size,
+    acceptedRows: rows.filter(isAcceptedRow).filter((row) => !skippedRows.has(row)),
     problemGroups: [...groupsByKey.values()],
   };
 }

@@ -91,6 +91,10 @@ describe('a file as people save it', () => {
     ]);
   });
 
+  it('keeps an unnamed last column', () => {
+    expect(readCsv([`${HEADER},`, `${COAT},`, `${BOOTS},Resoled`]).items[1].notes).toBe('Resoled');
+  });
+
   it('keeps an inch mark in an unquoted cell', () => {
     expect(readCsv([HEADER, '27" monitor,300,2024-01-31,5']).items[0].name).toBe('27" monitor');
   });

@@ -5,9 +5,7 @@ import { unescapeFormula } from './formulaEscaping';
 import type { CsvTable, TableRow } from './importTypes';
 import { isKnownHeader } from './matchHeader';
 
-export const MAX_FILE_MEGABYTES = 10;
-export const MAX_ROW_COUNT = 20_000;
-export const MAX_COLUMN_COUNT = 200;
+export const FILE_LIMITS = { megabytes: 10, rowCount: 20_000, columnCount: 200 } as const;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -28,7 +26,7 @@ export class CsvFileError extends Error {
 
 /** Throws a `CsvFileError`. Call it before reading a file's bytes. */
 export function assertFileSize(byteCount: number): void {
-  if (byteCount > MAX_FILE_MEGABYTES * 1024 * 1024) throw new CsvFileError('tooLarge');
+  if (byteCount > FILE_LIMITS.megabytes * 1024 * 1024) throw new CsvFileError('tooLarge');
 }
 
 function decodeText(bytes: Uint8Array): string {
@@ -40,7 +38,7 @@ function decodeText(bytes: Uint8Array): string {
 }
 
 function countKnownHeaders(cells: readonly string[]): number {
-  return new Set(cells.slice(0, MAX_COLUMN_COUNT).filter(isKnownHeader)).size;
+  return new Set(cells.slice(0, FILE_LIMITS.columnCount).filter(isKnownHeader)).size;
 }
 
 /**
@@ -77,9 +75,14 @@ function cleanCell(cell: string): string {
   return unescapeFormula(cell.trim());
 }
 
+interface ParsedRow extends TableRow {
+  /** Includes the trailing blank cells. */
+  fieldCount: number;
+}
+
 /** The rows that have a cell, without their trailing blank cells. */
-function parseRows(text: string, dialect: ReturnType<typeof detectDialect>): TableRow[] {
-  const rows: TableRow[] = [];
+function parseRows(text: string, dialect: ReturnType<typeof detectDialect>): ParsedRow[] {
+  const rows: ParsedRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(removeSpacesBeforeQuotes(text, dialect.delimiter), {
     ...dialect,
@@ -88,9 +91,9 @@ function parseRows(text: string, dialect: ReturnType<typeof detectDialect>): Tab
       if (errors.length > 0) throw new CsvFileError('malformedQuotes', rowNumber);
       const cells = data.map(cleanCell);
       while (cells[cells.length - 1] === '') cells.pop();
-      if (cells.length > MAX_COLUMN_COUNT) throw new CsvFileError('tooManyColumns');
-      if (cells.length > 0) rows.push({ rowNumber, cells });
-      if (rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) {
+      if (cells.length > FILE_LIMITS.columnCount) throw new CsvFileError('tooManyColumns');
+      if (cells.length > 0) rows.push({ rowNumber, cells, fieldCount: data.length });
+      if (rows.length > FILE_LIMITS.rowCount + HEADER_SEARCH_ROW_COUNT) {
         throw new CsvFileError('tooManyRows');
       }
     },
@@ -133,16 +136,24 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
   const allRows = parseRows(text, dialect);
 
   const { index, hasHeader } = findTableStart(allRows);
-  const headerCells = hasHeader ? (allRows[index]?.cells ?? []) : [];
+  const headerRow = hasHeader ? allRows[index] : undefined;
+  const headerCells = headerRow?.cells ?? [];
   const isRepeatedHeader = ({ cells }: TableRow): boolean =>
     hasHeader && headerCells.every((header, columnIndex) => header === cells[columnIndex]);
   const rows = allRows.slice(index).filter((row) => !isRepeatedHeader(row) && !isDecoration(row));
   if (rows.length === 0) throw new CsvFileError('noRows');
-  if (rows.length > MAX_ROW_COUNT) throw new CsvFileError('tooManyRows');
+  if (rows.length > FILE_LIMITS.rowCount) throw new CsvFileError('tooManyRows');
 
-  const headers = hasHeader
-    ? appendUnits(headerCells, allRows[index + 1])
-    : Array<string>(rows.reduce((width, { cells }) => Math.max(width, cells.length), 0)).fill('');
+  // A spreadsheet writes a blank header over an unnamed column. A cell beyond those is an error.
+  const rowWidth = rows.reduce((width, { cells }) => Math.max(width, cells.length), 0);
+  const columnCount = Math.max(
+    headerCells.length,
+    Math.min(rowWidth, headerRow?.fieldCount ?? Infinity),
+  );
+  const headers = appendUnits(
+    Array.from({ length: columnCount }, (_, columnIndex) => headerCells[columnIndex] ?? ''),
+    allRows[index + 1],
+  );
   // A spreadsheet that saves the export again with decimal commas also changes the delimiter.
   const isWellwornExport = dialect.delimiter === ',' && headers.join() === EXPORT_HEADERS.join();
   return { headers, rows, isWellwornExport };

@@ -1,0 +1,106 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { ItemAvatar } from '@/components/ItemAvatar';
+import { SplitRow } from '@/components/SplitRow';
+import { getUnitCost } from '@/domain/costs';
+import { toLocalInstant } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/records';
+import { previewRow } from '@/formats/csv/buildRecords';
+import { isAcceptedRow, type ImportRow } from '@/formats/csv/importTypes';
+import { useFormatters } from '@/i18n/LocaleProvider';
+import { useLayout } from '@/themes/LayoutContext';
+import { createStyles } from '@/themes/ThemeContext';
+import { sizes, spacing } from '@/themes/tokens';
+
+const FLAG_TONES = { duplicate: 'neutral', pending: 'warning', rejected: 'danger' } as const;
+const UNKNOWN_ITEM = { category: null, icon: null };
+
+export type RowFlag = keyof typeof FLAG_TONES;
+
+interface PreviewRowProps {
+  row: ImportRow;
+  flag: RowFlag | null;
+  today: CalendarDate;
+}
+
+/** Computes its own figures, so that only the visible rows of a large file are computed. */
+export const PreviewRow = memo(function PreviewRow({
+  row,
+  flag,
+  today,
+}: PreviewRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate, formatUnitCost } = useFormatters();
+  const { hasLargeText } = useLayout();
+  const styles = useStyles();
+
+  const { itemFields, values } = row;
+  const preview = isAcceptedRow(row) ? previewRow(row, toLocalInstant(today)) : null;
+  const { price, purchaseDate, currency } = itemFields ?? values;
+  const name = values.name ?? t('import.row.number', { row: row.rowNumber });
+  const details = [
+    price !== null && formatAmount(price, currency),
+    purchaseDate && formatDate(purchaseDate),
+    !!values.usageCount && t('units.use.count', { count: values.usageCount }),
+    preview && preview.item.status !== 'active' && t(`status.${preview.item.status}`),
+  ].filter(Boolean);
+
+  const unitCost = preview && getUnitCost(preview.costs, preview.item.trackingMode);
+  const costText = unitCost && formatUnitCost(unitCost, currency);
+  const unitText =
+    preview && (unitCost ? t(`units.${preview.item.trackingMode}.per`) : t('units.noUses'));
+  const flagText = flag && t(`import.row.${flag}`);
+  const outcome = flagText ?? [costText, unitText].filter(Boolean).join(' ');
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[name, outcome, ...details].join(', ')}
+      style={styles.row}
+    >
+      {!hasLargeText && <ItemAvatar item={preview?.item ?? UNKNOWN_ITEM} />}
+      <SplitRow style={styles.text}>
+        <View style={styles.description}>
+          <AppText variant="strong" numberOfLines={2}>
+            {name}
+          </AppText>
+          {details.length > 0 && (
+            <AppText variant="caption" color="onSurfaceMuted">
+              {details.join(' · ')}
+            </AppText>
+          )}
+        </View>
+        {flag && flagText ? (
+          <Badge label={flagText} tone={FLAG_TONES[flag]} />
+        ) : (
+          <View style={styles.cost}>
+            {costText && <AppText variant="amountSmall">{costText}</AppText>}
+            <AppText variant="caption" color="onSurfaceMuted">
+              {unitText}
+            </AppText>
+          </View>
+        )}
+      </SplitRow>
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.listRow,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.surfaceMuted,
+  },
+  text: { flex: 1 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 3 },
+  cost: { alignItems: 'flex-end', maxWidth: '100%' },
+}));
