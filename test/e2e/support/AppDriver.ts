@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
+import { RUNNING_APP_URL } from './environment';
 import {
   findAccessibilityViolations,
   findHorizontalOverflow,
@@ -25,10 +26,11 @@ export class AppDriver {
 
   /** Launches the app at `path` with the options of dev/options.ts. Stored data is kept. */
   async open(options = {}, path = '/') {
-    await this.page.goto(
-      `${path}${path.includes('?') ? '&' : '?'}${new URLSearchParams({ ...DEFAULT_OPTIONS, ...options })}`,
-      { timeout: LAUNCH_TIMEOUT_MS },
-    );
+    // Disconnects Fast Refresh, so that saving a file does not reload the page during a test.
+    if (RUNNING_APP_URL) await this.page.routeWebSocket(/\/hot$/, () => {});
+    const query = new URLSearchParams({ ...DEFAULT_OPTIONS, ...options });
+    const separator = path.includes('?') ? '&' : '?';
+    await this.page.goto(`${path}${separator}${query}`, { timeout: LAUNCH_TIMEOUT_MS });
     await this.waitForLaunch();
   }
 

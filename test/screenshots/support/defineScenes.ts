@@ -14,7 +14,8 @@ function readLocale(language) {
 function createTranslator(language) {
   return createInstance().init({
     lng: language,
-    resources: { [language]: readLocale(language) },
+    fallbackLng: 'en',
+    resources: { en: readLocale('en'), [language]: readLocale(language) },
     interpolation: { escapeValue: false },
   });
 }
