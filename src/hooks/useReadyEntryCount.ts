@@ -1,3 +1,9 @@
+import { selectCoolingGroups } from '@/store/coolingSelectors';
+import { useAppSelector } from '@/store/hooks';
+
+import { useToday } from './useToday';
+
 export function useReadyEntryCount(): number {
-  return 0;
+  const today = useToday();
+  return useAppSelector((state) => selectCoolingGroups(state, today).ready.length);
 }

@@ -1,5 +1,121 @@
-import type { ReactNode } from 'react';
+import { Formik } from 'formik';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-export function CoolingEditorScreen(): ReactNode {
-  return null;
+import { Button } from '@/components/Button';
+import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { PriceHeroField } from '@/components/form/PriceHeroField';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { playSuccessHaptic } from '@/components/haptics';
+import { MissingRecordScreen } from '@/components/screen/MissingRecordScreen';
+import { Screen } from '@/components/screen/Screen';
+import { TopBar } from '@/components/screen/TopBar';
+import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import { pickChangedFields } from '@/domain/recordChanges';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { useReminderActions } from '@/hooks/useReminderActions';
+import { useSettings } from '@/hooks/useSettings';
+import { useToday } from '@/hooks/useToday';
+import { useFormatters } from '@/i18n/LocaleProvider';
+import type { ScreenProps } from '@/routes';
+import { selectCoolingEntry } from '@/store/coolingSelectors';
+import { addCoolingEntry } from '@/store/coolingThunks';
+import { useAppStore } from '@/store/hooks';
+import { updateRecord } from '@/store/recordThunks';
+
+import {
+  buildEntrySchema,
+  getEntryValues,
+  getNewEntryValues,
+  toEntryFields,
+  type EntryFormValues,
+} from './entryForm';
+import { EntryFormFields } from './EntryFormFields';
+
+export function CoolingEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'CoolingEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { locale } = useFormatters();
+  const { defaultCurrency } = useSettings();
+  const { enableReminders } = useReminderActions();
+  const today = useToday();
+  const store = useAppStore();
+  const deleteWithUndo = useDeleteWithUndo();
+
+  const { entryId = '', ...prefill } = route.params ?? {};
+  // Read once: the user's changes are the differences from this version.
+  const [entry] = useState(() => selectCoolingEntry(store.getState(), entryId) ?? null);
+  const [initialValues] = useState(() =>
+    entry ? getEntryValues(entry, locale) : getNewEntryValues(prefill, defaultCurrency, locale),
+  );
+  const context = { entry, locale, today };
+
+  const [deletion, setDeletion] = useState<'none' | 'confirming' | 'done'>('none');
+  // In an effect, so that the discard guard is off by the time the screen is removed.
+  useEffect(() => {
+    if (deletion === 'done') navigation.popTo('Tabs', { screen: 'CoolingOff' });
+  }, [deletion, navigation]);
+
+  async function saveEntry(values: EntryFormValues): Promise<void> {
+    const fields = toEntryFields(values, context);
+    playSuccessHaptic();
+    if (entry) {
+      // `deleted` is reset because another device may have deleted the entry meanwhile.
+      store.dispatch(updateRecord(entry, { ...pickChangedFields(entry, fields), deleted: false }));
+      navigation.goBack();
+      return;
+    }
+    store.dispatch(addCoolingEntry(fields));
+    Keyboard.dismiss();
+    // Awaited, so that the list reads the answer to the permission prompt when it gains focus.
+    await enableReminders();
+    navigation.popTo('Tabs', { screen: 'CoolingOff' });
+  }
+
+  if (entryId && !entry) return <MissingRecordScreen onBack={navigation.goBack} />;
+  return (
+    <Formik
+      initialValues={initialValues}
+      validationSchema={buildEntrySchema(locale)}
+      onSubmit={saveEntry}
+    >
+      <Screen
+        topBar={
+          <TopBar
+            title={entry ? t('cooling.editor.editTitle') : t('cooling.editor.newTitle')}
+            onClose={navigation.goBack}
+          />
+        }
+        hero={<PriceHeroField autoFocus={initialValues.price === ''} />}
+        footer={<SubmitButton />}
+      >
+        <EntryFormFields context={context} />
+        {entry && (
+          <Button
+            label={t('cooling.editor.delete')}
+            icon="trash-can-outline"
+            variant="danger"
+            onPress={() => setDeletion('confirming')}
+          />
+        )}
+        {entry && deletion === 'confirming' && (
+          <ConfirmSheet
+            title={t('editor.deleteTitle', { name: entry.name })}
+            message={t('cooling.editor.deleteMessage')}
+            confirmLabel={t('common.delete')}
+            isDestructive
+            onConfirm={() => {
+              deleteWithUndo(entry, t('editor.deleted', { name: entry.name }));
+              setDeletion('done');
+            }}
+            onCancel={() => setDeletion('none')}
+          />
+        )}
+        <DiscardGuard isEnabled={deletion !== 'done'} />
+      </Screen>
+    </Formik>
+  );
 }

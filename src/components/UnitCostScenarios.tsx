@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { divideAmount } from '@/domain/money';
+import type { Amount, CurrencyCode, TrackingMode } from '@/domain/records';
+import { useFormatters } from '@/i18n/LocaleProvider';
+
+import { AppText } from './AppText';
+import { Columns } from './Columns';
+import { Figure } from './Figure';
+import { OutlinedCard } from './OutlinedCard';
+
+interface UnitCostScenariosProps {
+  title: string;
+  price: Amount;
+  currency: CurrencyCode;
+  mode: TrackingMode;
+  counts: readonly number[];
+  /** When given, the other counts are muted. */
+  emphasizedCount?: number;
+}
+
+/** The unit cost of `price` at each of `counts`, side by side. */
+export function UnitCostScenarios({
+  title,
+  price,
+  currency,
+  mode,
+  counts,
+  emphasizedCount,
+}: UnitCostScenariosProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatUnitCost } = useFormatters();
+
+  function renderScenario(count: number, index: number): ReactNode {
+    const cost = formatUnitCost(divideAmount(price, count), currency);
+    const countText = t(`units.${mode}.count`, { count });
+    const isMuted = emphasizedCount !== undefined && count !== emphasizedCount;
+    return (
+      <View
+        key={index}
+        accessible
+        role="group"
+        aria-label={`${countText}: ${t(`units.${mode}.cost`, { cost })}`}
+      >
+        <Figure
+          text={cost}
+          variant="amountMedium"
+          color={isMuted ? 'onSurfaceMuted' : 'onSurface'}
+        />
+        <AppText variant="caption" color="onSurfaceMuted">
+          {countText}
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <OutlinedCard>
+      <AppText variant="overline" color="onSurfaceMuted" role="heading">
+        {title}
+      </AppText>
+      <Columns>{counts.map(renderScenario)}</Columns>
+    </OutlinedCard>
+  );
+}
