@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Timestamp } from '@/domain/records';
 import { useAppSelector } from '@/store/hooks';
 import { selectDirtyRecordCount, selectIsSyncEnabled } from '@/store/syncSelectors';
 
@@ -14,7 +13,6 @@ export interface SyncSummary extends SyncActivity {
   status: SyncStatus;
   /** The dirty records that the server has not refused. */
   queuedCount: number;
-  lastSyncedAt: Timestamp | null;
 }
 
 export function useSyncSummary(): SyncSummary {
@@ -23,13 +21,11 @@ export function useSyncSummary(): SyncSummary {
   const activity = useSyncExternalStore(activityStore.subscribe, activityStore.get);
   const isEnabled = useAppSelector(selectIsSyncEnabled);
   const dirtyCount = useAppSelector((state) => (engine ? selectDirtyRecordCount(state) : 0));
-  const storedSyncedAt = useAppSelector((state) => state.syncCheckpoint.lastSyncedAt);
 
   const queuedCount = Math.max(dirtyCount - activity.refusedCount, 0);
   return {
     ...activity,
     status: getSyncStatus({ isSetUp: engine !== null, isEnabled, activity, queuedCount }),
     queuedCount,
-    lastSyncedAt: activity.finishedAt ?? storedSyncedAt,
   };
 }
