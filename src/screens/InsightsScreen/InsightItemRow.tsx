@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { playSuccessHaptic } from '@/components/haptics';
+import { ItemAvatar } from '@/components/ItemAvatar';
+import { LogUseButton } from '@/components/LogUseButton';
+import { showToast } from '@/components/Toast';
+import { Touchable } from '@/components/Touchable';
+import type { ItemSummary } from '@/domain/costs';
+import { calculateGoalProgress } from '@/domain/goals';
+import { getUnusedSinceDate } from '@/domain/insights';
+import type { Item } from '@/domain/records';
+import { useItemSummary } from '@/hooks/useItemSummaries';
+import { useLogUse } from '@/hooks/useLogUse';
+import { usePhotoUri } from '@/hooks/usePhotoUri';
+import { useToday } from '@/hooks/useToday';
+import { useFormatters } from '@/i18n/LocaleProvider';
+import { useAppDispatch } from '@/store/hooks';
+import { markItemIdle } from '@/store/idleThunks';
+import { useLayout } from '@/themes/LayoutContext';
+import { createStyles } from '@/themes/ThemeContext';
+import { radii, sizes, spacing } from '@/themes/tokens';
+
+import type { ItemListName } from './useItemLists';
+
+function MarkIdleButton({ item }: { item: Item }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+
+  function markIdle(): void {
+    const undo = dispatch(markItemIdle(item));
+    playSuccessHaptic();
+    showToast({
+      message: t('insights.unused.marked', { name: item.name }),
+      action: { label: t('common.undo'), onPress: undo },
+    });
+  }
+
+  return (
+    <Button
+      label={t('insights.unused.markIdle')}
+      accessibilityLabel={t('insights.unused.markNamedIdle', { name: item.name })}
+      variant="secondary"
+      size="small"
+      onPress={markIdle}
+    />
+  );
+}
+
+interface InsightItemRowProps {
+  itemId: string;
+  listName: ItemListName;
+}
+
+export function InsightItemRow({ itemId, listName }: InsightItemRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatPercent } = useFormatters();
+  const { isCompact, hasLargeText } = useLayout();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const logUse = useLogUse();
+  const getPhotoUri = usePhotoUri();
+  const summary = useItemSummary(itemId);
+  if (!summary) return null;
+
+  const { item, costs, lastUsageDate } = summary;
+  const goal = listName === 'goals' ? calculateGoalProgress(item, costs, today) : null;
+
+  function describeItem(summary: ItemSummary): string {
+    if (goal?.isReached) return t('goal.reached');
+    if (goal) {
+      const remaining = t(`insights.goals.${item.trackingMode}`, { count: goal.remainingCount });
+      return `${formatPercent(goal.ratio)} · ${remaining}`;
+    }
+    const date = formatDate(getUnusedSinceDate(summary));
+    return t(lastUsageDate ? 'insights.unused.lastUsed' : 'insights.unused.added', { date });
+  }
+
+  const description = describeItem(summary);
+  const isStacked = isCompact && listName === 'unused';
+  return (
+    <View style={[styles.row, isStacked && styles.stackedRow]}>
+      <Touchable
+        label={`${item.name}, ${description}`}
+        onPress={() => navigation.navigate('ItemDetail', { itemId })}
+        style={[styles.main, !isStacked && styles.flexible]}
+      >
+        {!hasLargeText && <ItemAvatar item={item} photoUri={getPhotoUri(item)} />}
+        <View style={styles.text}>
+          <AppText variant="strong" numberOfLines={hasLargeText ? 4 : 2}>
+            {item.name}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceMuted">
+            {description}
+          </AppText>
+          {goal && (
+            <View style={styles.track}>
+              <View style={[styles.fill, { width: `${goal.ratio * 100}%` }]} />
+            </View>
+          )}
+        </View>
+      </Touchable>
+      <View style={styles.actions}>
+        {listName === 'unused' && <MarkIdleButton item={item} />}
+        {item.trackingMode === 'use' && (
+          <LogUseButton
+            itemName={item.name}
+            isUsedToday={lastUsageDate === today}
+            onPress={() => logUse(item)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.surfaceMuted,
+  },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', paddingBottom: spacing.md },
+  main: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.listRow,
+    paddingVertical: 10,
+  },
+  flexible: { flex: 1 },
+  text: { flex: 1, gap: 2 },
+  track: { marginTop: 3, borderRadius: radii.full, backgroundColor: colors.surfaceMuted },
+  fill: { height: 4, borderRadius: radii.full, backgroundColor: colors.success },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+}));
