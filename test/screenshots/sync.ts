@@ -1,0 +1,77 @@
+import { API_URL } from '../e2e/support/environment';
+import { defineScenes } from './support/defineScenes';
+
+/** A scene that starts on the Cloud sync screen after the first sync of the sample data. */
+function buildScene(name, steps) {
+  return {
+    name,
+    options: { data: 'sample', api: API_URL },
+    path: '/settings/sync',
+    async steps({ app, page, t }) {
+      const tap = (key) =>
+        page
+          .getByRole('button', { name: t(key) })
+          .last()
+          .click();
+      const waitForStatus = (status) =>
+        page.getByRole('heading', { name: t(`sync.status.${status}`) }).waitFor();
+      await waitForStatus('upToDate');
+      await steps({ app, page, t, tap, waitForStatus });
+    },
+  };
+}
+
+async function linkTablet({ page, tap }) {
+  const [response] = await Promise.all([
+    page.waitForResponse((candidate) => candidate.status() === 201),
+    tap('sync.link.title'),
+  ]);
+  const data = { name: 'iPad Air', linkCode: (await response.json()).code };
+  await page.request.post(`${API_URL}/devices`, { data });
+  await page.getByRole('heading', { name: /iPad Air/ }).waitFor();
+}
+
+function respondWith({ app, page }, pathPattern, status) {
+  app.allowConsoleError(new RegExp(`status of ${status}`));
+  return page.route(`${API_URL}${pathPattern}`, (route) => route.fulfill({ status, json: {} }));
+}
+
+async function toggleSync({ page }) {
+  await page.getByRole('switch').click();
+}
+
+defineScenes([
+  { name: 'sync-not-set-up', path: '/settings/sync' },
+  buildScene('sync', async (context) => {
+    await linkTablet(context);
+    await context.tap('common.done');
+  }),
+  buildScene('sync-link-code', async ({ page, tap }) => {
+    await tap('sync.link.title');
+    await page.getByText(/^[0-9A-Z]{4}-[0-9A-Z]{4}$/).waitFor();
+  }),
+  buildScene('sync-linked', linkTablet),
+  buildScene('sync-enter-code', async ({ page, t, tap }) => {
+    await tap('sync.join.title');
+    await page.getByRole('textbox', { name: t('sync.join.field') }).fill('7KQ4-M2');
+    await tap('sync.join.submit');
+  }),
+  buildScene('sync-recovery-code', async ({ page, t, tap }) => {
+    await tap('sync.recovery.title');
+    await tap('sync.recovery.create');
+    await page.getByText(t('sync.recovery.shownOnce')).waitFor();
+  }),
+  buildScene('sync-delete', ({ tap }) => tap('sync.delete.action')),
+  buildScene('sync-off', toggleSync),
+  buildScene('sync-paused', async ({ page, waitForStatus }) => {
+    await page.context().setOffline(true);
+    await waitForStatus('paused');
+  }),
+  buildScene('sync-relink', async (context) => {
+    await respondWith(context, '/sync/pull*', 401);
+    // Turning sync off and on starts a cycle.
+    await toggleSync(context);
+    await toggleSync(context);
+    await context.waitForStatus('relinkRequired');
+  }),
+]);
