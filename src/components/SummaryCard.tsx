@@ -16,9 +16,11 @@ export interface Statistic {
 
 export function SummaryCard({ statistics }: { statistics: readonly Statistic[] }): ReactNode {
   const styles = useStyles();
-  const { hasLargeText } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
+  const maxValueLength = isCompact ? 10 : 13;
+  const isStacked = hasLargeText || statistics.some(({ value }) => value.length > maxValueLength);
   return (
-    <NavyCard style={hasLargeText ? styles.column : styles.row}>
+    <NavyCard style={isStacked ? styles.column : styles.row}>
       {statistics.map(({ label, value }, index) => (
         <Fragment key={label}>
           {index > 0 && <View style={styles.divider} />}
@@ -26,7 +28,7 @@ export function SummaryCard({ statistics }: { statistics: readonly Statistic[] }
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
-            style={[styles.statistic, !hasLargeText && styles.equalWidth]}
+            style={[styles.statistic, !isStacked && styles.equalWidth]}
           >
             <AppText variant="caption" color="onCardMuted">
               {label}

@@ -9,7 +9,7 @@ const MIN_FONT_SIZE = 11;
 /** An upper estimate for the display font, in multiples of the font size. */
 export function estimateTextWidth(text: string): number {
   const narrowCount = text.match(/[.,'’\s]/g)?.length ?? 0;
-  return narrowCount * 0.32 + (text.length - narrowCount) * 0.84;
+  return narrowCount * 0.32 + (text.length - narrowCount) * 0.87;
 }
 
 interface FittedWidth {

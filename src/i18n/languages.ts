@@ -1,5 +1,3 @@
-import type { DeviceLocale } from '@/services/types';
-
 /** The ISO 639 codes of the translations. Chinese is Simplified and Portuguese is Brazilian. */
 export const LANGUAGES = ['en', 'es', 'fr', 'de', 'pt', 'ja', 'zh'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -36,7 +34,10 @@ export function getLanguage(locale: string): Language | undefined {
  * The BCP 47 tag that text and formats follow: `languageSetting` if it is translated, else the
  * device's first translated language, else English with the device's region.
  */
-export function resolveLocale(languageSetting: string, deviceLocale: DeviceLocale): string {
+export function resolveLocale(
+  languageSetting: string,
+  deviceLocale: { languageTags: string[]; regionCode: string | null },
+): string {
   const translatedTag = [languageSetting, ...deviceLocale.languageTags].find(getLanguage);
   const tag = translatedTag?.match(WELL_FORMED_TAG)?.[0] ?? 'en';
   const hasRegion = /-([A-Z]{2}|\d{3})$/.test(tag);

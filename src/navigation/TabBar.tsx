@@ -101,6 +101,7 @@ const useStyles = createStyles(({ colors }) => ({
   tabs: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     minHeight: sizes.tabBar,
     paddingHorizontal: 7,
     borderRadius: radii.full,

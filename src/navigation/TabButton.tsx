@@ -1,15 +1,38 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
-import { durationsMs, radii, sizes, spacing } from '@/themes/tokens';
+import { durationsMs, radii } from '@/themes/tokens';
 
-const LABELLED_FLEX_GROW = 2.6;
+const MAX_LABEL_WIDTH = 120;
+
+/** Widens on mount, which pushes the neighbouring tabs aside. */
+function TabLabel({ label }: { label: string }): ReactNode {
+  const styles = useStyles();
+  const maxWidth = useSharedValue(0);
+  useEffect(() => {
+    maxWidth.set(withTiming(MAX_LABEL_WIDTH, { duration: durationsMs.tab }));
+  }, [maxWidth]);
+  const widthStyle = useAnimatedStyle(() => ({ maxWidth: maxWidth.get() }));
+  return (
+    <Animated.View style={[styles.label, widthStyle]}>
+      <AppText
+        variant="label"
+        color="primary"
+        numberOfLines={1}
+        ellipsizeMode="clip"
+        maxFontSizeMultiplier={1}
+      >
+        {label}
+      </AppText>
+    </Animated.View>
+  );
+}
 
 interface TabButtonProps {
   label: string;
@@ -29,43 +52,35 @@ export function TabButton({
 }: TabButtonProps): ReactNode {
   const styles = useStyles();
   const showsLabel = !useLayout().isCompact && isSelected;
-  const widthStyle = useAnimatedStyle(() => ({
-    flexGrow: withTiming(showsLabel ? LABELLED_FLEX_GROW : 1, { duration: durationsMs.tab }),
-  }));
   return (
-    <Animated.View style={[styles.slot, widthStyle]}>
-      <Touchable
-        label={badgeLabel ? `${label}, ${badgeLabel}` : label}
-        role="tab"
-        aria-selected={isSelected}
-        onPress={onPress}
-        style={[styles.tab, isSelected && styles.selectedTab]}
-      >
-        <View>
-          <Icon name={icon} size={22} color={isSelected ? 'primary' : 'onSurfaceMuted'} />
-          {badgeLabel && <View style={styles.badge} />}
-        </View>
-        {showsLabel && (
-          <AppText variant="label" color="primary" numberOfLines={1} maxFontSizeMultiplier={1}>
-            {label}
-          </AppText>
-        )}
-      </Touchable>
-    </Animated.View>
+    <Touchable
+      label={badgeLabel ? `${label}, ${badgeLabel}` : label}
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, isSelected && styles.selectedTab, showsLabel && styles.labelledTab]}
+    >
+      <View>
+        <Icon name={icon} size={22} color={isSelected ? 'primary' : 'onSurfaceMuted'} />
+        {badgeLabel && <View style={styles.badge} />}
+      </View>
+      {showsLabel && <TabLabel label={label} />}
+    </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  slot: { flexBasis: 0, minWidth: sizes.touchTarget },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     minHeight: 48,
-    paddingHorizontal: spacing.sm,
+    minWidth: 46,
     borderRadius: radii.full,
   },
+  labelledTab: { flexShrink: 1, paddingHorizontal: 13 },
+  label: { flexShrink: 1, overflow: 'hidden' },
   selectedTab: { backgroundColor: colors.primaryMuted },
   badge: {
     position: 'absolute',

@@ -52,7 +52,12 @@ export function useTypeStyle(variant: TextVariant, shrinkFactor = 1): ScaledType
   const factor = Math.min(textScale, maxScale) * shrinkFactor;
   const fontSize = style.fontSize * factor;
   return {
-    style: { ...style, fontSize, lineHeight: style.lineHeight * factor },
+    style: {
+      ...style,
+      fontSize,
+      lineHeight: style.lineHeight * factor,
+      letterSpacing: (style.letterSpacing ?? 0) * factor,
+    },
     maxFontSizeMultiplier: maxScale,
     renderedFontSize: fontSize * Math.min(systemFontScale, maxScale),
   };

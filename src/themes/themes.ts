@@ -28,7 +28,7 @@ export const lightTheme: Theme = {
   headerGlows: [
     { color: '#96ACD4', opacity: 0.5, x: 0, y: 540, radiusX: 0.6, radiusY: 320 },
     { color: '#7A94C4', opacity: 0.62, x: 1, y: 180, radiusX: 0.64, radiusY: 380 },
-    { color: '#FFFFFF', opacity: 1, x: 0.08, y: 20, radiusX: 0.66, radiusY: 340 },
+    { color: '#FFFFFF', opacity: 1, x: 0.08, y: 0, radiusX: 0.7, radiusY: 250 },
   ],
 };
 

@@ -154,10 +154,13 @@ export type EditedItemFields = Omit<
 
 /** `values` must have passed `buildItemSchema`. */
 export function toItemFields(values: ItemFormValues, context: ItemFormContext): EditedItemFields {
-  const { locale } = context;
+  const { item, locale } = context;
+  const amountContext = { locale, currency: values.currency };
+  // `118.50` would be read back as `118.5`, which would count as an edit.
+  const isPriceUnchanged = item && values.price === toAmountText(item.price, amountContext);
   return {
     name: values.name.trim(),
-    price: readAmount(values.price, { locale, currency: values.currency }),
+    price: isPriceUnchanged ? item.price : readAmount(values.price, amountContext),
     currency: values.currency,
     purchaseDate: values.purchaseDate,
     trackingMode: values.trackingMode,

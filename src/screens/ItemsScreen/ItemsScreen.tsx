@@ -1,38 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
-import { StateMessage } from '@/components/StateMessage';
 import type { Item } from '@/domain/records';
-import { useItemSummary } from '@/hooks/useItemSummaries';
+import { useSelectedCurrency } from '@/hooks/useSelectedCurrency';
+import { useSortedSummaries } from '@/hooks/useSortedSummaries';
 import { ItemDetail } from '@/screens/ItemDetailScreen/ItemDetail';
 import { useAppSelector } from '@/store/hooks';
-import { selectItems } from '@/store/itemSelectors';
+import { selectItemCurrencies, selectItems } from '@/store/itemSelectors';
 import { useLayout } from '@/themes/LayoutContext';
 
 import { EmptyItems } from './EmptyItems';
 import { ItemList } from './ItemList';
 
+/** The detail pane shows the tapped item, and until then the first of the selected currency. */
 function ListWithDetail(): ReactNode {
-  const { t } = useTranslation();
-  const [selectedItemId, setSelectedItemId] = useState('');
-  const summary = useItemSummary(selectedItemId);
-  const selectItem = useCallback((item: Item) => setSelectedItemId(item.id), []);
+  const summaries = useSortedSummaries(useAppSelector((state) => state.preferences.sortOrder));
+  const { selectedCurrency } = useSelectedCurrency(useAppSelector(selectItemCurrencies));
+  const [tappedItemId, setTappedItemId] = useState<string | null>(null);
+  const selectItem = useCallback((item: Item) => setTappedItemId(item.id), []);
+  const summary =
+    summaries.find(({ item }) => item.id === tappedItemId) ??
+    summaries.find(({ item }) => item.currency === selectedCurrency);
   return (
-    <SplitView sidePane={<ItemList selectedItemId={selectedItemId} onOpenItem={selectItem} />}>
-      {summary ? (
-        <ItemDetail key={selectedItemId} summary={summary} />
-      ) : (
-        <Screen>
-          <StateMessage
-            icon="gesture-tap"
-            title={t('items.noSelection.title')}
-            message={t('items.noSelection.message')}
-          />
-        </Screen>
-      )}
+    <SplitView sidePane={<ItemList selectedItemId={summary?.item.id} onOpenItem={selectItem} />}>
+      {summary && <ItemDetail key={summary.item.id} summary={summary} />}
     </SplitView>
   );
 }

@@ -1,0 +1,31 @@
+import { defineScenes } from './support/defineScenes';
+
+const SAMPLE = { data: 'sample' };
+
+defineScenes([
+  { name: 'settings', options: SAMPLE, path: '/settings' },
+  {
+    name: 'settings-appearance',
+    path: '/settings',
+    steps: ({ page, t }) => page.getByRole('button', { name: t('settings.appearance') }).click(),
+  },
+  { name: 'allowances', options: SAMPLE, path: '/settings/allowances' },
+  {
+    name: 'allowance-sheet',
+    options: SAMPLE,
+    path: '/settings/allowances',
+    steps: ({ page }) => page.getByRole('button', { name: /^USD,/ }).click(),
+  },
+  { name: 'language', path: '/settings/language' },
+  { name: 'privacy', path: '/settings/privacy' },
+  { name: 'storage-read-failure', options: { storage: 'readFailure' } },
+  { name: 'storage-newer-version', options: { storage: 'newerVersion' } },
+  {
+    name: 'storage-write-failure',
+    options: { ...SAMPLE, storage: 'writeFailure' },
+    steps: async ({ page, t }) => {
+      await page.getByRole('radio', { name: 'EUR' }).click();
+      await page.getByText(t('recovery.writeFailing')).waitFor();
+    },
+  },
+]);
