@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
-import { showToast } from '@/components/Toast';
 import { getDecisionDate, type Decision } from '@/domain/coolingOff';
 import type { CoolingEntry } from '@/domain/records';
 import { useFormatters } from '@/i18n/LocaleProvider';
@@ -30,11 +29,6 @@ export function DecisionSection({ entry, decision }: DecisionSectionProps): Reac
   const amount = formatAmount(entry.price, entry.currency);
   const date = formatDate(getDecisionDate(entry));
 
-  function putBackEntry(): void {
-    dispatch(reopenEntry(entry));
-    showToast({ message: t('cooling.toasts.putBack', { name: entry.name }) });
-  }
-
   return (
     <Section title={t(`cooling.decidedOn.${decision}`, { date })}>
       <View style={styles.content}>
@@ -54,7 +48,7 @@ export function DecisionSection({ entry, decision }: DecisionSectionProps): Reac
             label={t('cooling.actions.putBack')}
             icon="undo-variant"
             variant="secondary"
-            onPress={putBackEntry}
+            onPress={() => dispatch(reopenEntry(entry))}
           />
         )}
       </View>
