@@ -1,5 +1,5 @@
 // Exports the iOS and Android bundles to dist/, then checks their sources and their size.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -21,7 +21,11 @@ function exportBundles(): void {
   const options = ['--platform', 'ios', '--platform', 'android', '--source-maps'];
   // The Hermes compiler is not published for Linux on Arm.
   if (process.platform === 'linux' && process.arch !== 'x64') options.push('--no-bytecode');
-  execFileSync('expo', ['export', ...options], { cwd: PROJECT_DIRECTORY, stdio: 'inherit' });
+  const { status } = spawnSync('expo', ['export', ...options], {
+    cwd: PROJECT_DIRECTORY,
+    stdio: 'inherit',
+  });
+  if (status !== 0) process.exit(status ?? 1);
 }
 
 function listDevSources({ bundle }: PlatformFiles): string[] {
