@@ -122,6 +122,11 @@ describe('restoreBackup', () => {
       expect(selectItem(state, item.id)).toBeUndefined();
     });
 
+    it('does not count its hidden uses as added', async () => {
+      const { counts } = await restore({ stored, backedUp: [item, usage] });
+      expect(counts.addedUses).toBe(0);
+    });
+
     it('brings back its last edit as a new local write', async () => {
       const { state } = await restore({ stored, backedUp: [item], undeletedItemIds: [item.id] });
       expect(selectItem(state, item.id)).toMatchObject({

@@ -51,15 +51,26 @@ function countChange(counts: RestoreCounts, record: AppRecord, stored?: AppRecor
   }
 }
 
+/** The backup's items whose newest version is a tombstone, which hides their child records. */
+function findHiddenItemIds(
+  state: RecordsState,
+  backupRecords: readonly BackupRecord[],
+): Set<string> {
+  const hiddenItems = backupRecords.filter((record) => {
+    if (record.type !== 'item') return false;
+    const stored = state.item[record.id];
+    return (stored && stored.updatedAt >= record.updatedAt ? stored : record).deleted;
+  });
+  return new Set(hiddenItems.map(({ id }) => id));
+}
+
 /** Compares a backup with the stored records. A stored record that is as new or newer is kept. */
 export function planRestore(
   state: RecordsState,
   backupRecords: readonly BackupRecord[],
 ): RestorePlan {
   const findStored = createRecordLookup(state);
-  const hiddenItemIds = new Set(
-    backupRecords.filter(({ type, deleted }) => type === 'item' && deleted).map(({ id }) => id),
-  );
+  const hiddenItemIds = findHiddenItemIds(state, backupRecords);
   const records: AppRecord[] = [];
   const deletedItems: Item[] = [];
   const counts: RestoreCounts = {

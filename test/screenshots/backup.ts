@@ -3,7 +3,9 @@ import { readFileSync } from 'node:fs';
 import { defineScenes } from './support/defineScenes';
 
 const path = '/settings/backup';
-const backup = JSON.parse(readFileSync('test/fixtures/backupVersion1.json', 'utf8'));
+const fixture = JSON.parse(readFileSync('test/fixtures/backupVersion1.json', 'utf8'));
+// Without its Settings, which would switch every variant to English.
+const backup = { ...fixture, records: fixture.records.filter(({ type }) => type !== 'settings') };
 
 async function chooseFile({ app, page, t }, document) {
   await app.chooseFile(page.getByRole('button', { name: t('backup.restore') }), {

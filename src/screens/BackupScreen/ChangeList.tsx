@@ -18,7 +18,7 @@ export function ChangeList({ title, counts }: { title: string; counts: RestoreCo
   const { formatNumber } = useFormatters();
   const rows: ChangeRow[] = [
     { name: 'addedItems', icon: 'tag-plus-outline' },
-    { name: 'addedUses', icon: 'counter' },
+    { name: 'addedUses', icon: 'repeat' },
     { name: 'updatedItems', icon: 'pencil-outline' },
     { name: 'removedItems', icon: 'trash-can-outline', description: t('restore.removedHint') },
     { name: 'otherChanges', icon: 'history', description: t('restore.otherHint') },

@@ -6,11 +6,39 @@ import { AppText } from '@/components/AppText';
 import { Columns } from '@/components/Columns';
 import { Figure } from '@/components/Figure';
 import { NavyCard } from '@/components/NavyCard';
+import { SplitRow } from '@/components/SplitRow';
 import { countBackupContents } from '@/formats/backupContents';
 import type { BackupRecord } from '@/formats/backupRecords';
 import { useFormatters } from '@/i18n/LocaleProvider';
+import { useLayout } from '@/themes/LayoutContext';
 
 const COUNT_NAMES = ['itemCount', 'usageCount', 'coolingEntryCount'] as const;
+
+function Count({ label, figure }: { label: string; figure: string }): ReactNode {
+  const { isCompact } = useLayout();
+  const labelText = (
+    <AppText variant="label" color="onCardMuted">
+      {label}
+    </AppText>
+  );
+  return (
+    <View accessible role="group" aria-label={`${label}, ${figure}`}>
+      {isCompact ? (
+        <SplitRow>
+          {labelText}
+          <AppText variant="amountSmall" color="onCard">
+            {figure}
+          </AppText>
+        </SplitRow>
+      ) : (
+        <>
+          {labelText}
+          <Figure text={figure} variant="amountMedium" color="onCard" />
+        </>
+      )}
+    </View>
+  );
+}
 
 export function ContentsCard({ records }: { records: readonly BackupRecord[] }): ReactNode {
   const { t } = useTranslation();
@@ -19,18 +47,13 @@ export function ContentsCard({ records }: { records: readonly BackupRecord[] }):
   return (
     <NavyCard>
       <Columns>
-        {COUNT_NAMES.map((name) => {
-          const label = t(`backup.contents.${name}`);
-          const figure = formatNumber(contents[name]);
-          return (
-            <View key={name} accessible role="group" aria-label={`${label}, ${figure}`}>
-              <Figure text={figure} variant="amountMedium" color="onCard" />
-              <AppText variant="label" color="onCardMuted">
-                {label}
-              </AppText>
-            </View>
-          );
-        })}
+        {COUNT_NAMES.map((name) => (
+          <Count
+            key={name}
+            label={t(`backup.contents.${name}`)}
+            figure={formatNumber(contents[name])}
+          />
+        ))}
       </Columns>
     </NavyCard>
   );

@@ -61,14 +61,12 @@ export function RestorePreview({
   const panelHeader = (
     <View style={styles.panelHeader}>
       {hasChanges && <ChangeList title={t('restore.changes')} counts={plan.counts} />}
-      {isUpToDate ? (
+      {isUpToDate && (
         <StateMessage
           icon="check-all"
           title={t('restore.upToDate.title')}
           message={t('restore.upToDate.message')}
         />
-      ) : (
-        <Notice message={t('restore.mergeNote')} />
       )}
       {deletedItems.length > 0 && (
         <Section
@@ -108,6 +106,13 @@ export function RestorePreview({
           onPress={() => toggleItem(item.id)}
         />
       )}
+      panelFooter={
+        !isUpToDate && (
+          <View style={styles.panelFooter}>
+            <Notice message={t('restore.mergeNote')} />
+          </View>
+        )
+      }
       footer={
         isUpToDate ? (
           <Button label={t('restore.chooseAnother')} variant="secondary" onPress={onChooseFile} />
@@ -127,4 +132,5 @@ export function RestorePreview({
 
 const styles = StyleSheet.create({
   panelHeader: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  panelFooter: { paddingTop: spacing.sm },
 });
