@@ -29,7 +29,7 @@ export function ItemPhoto({ item }: { item: Item }): ReactNode {
       >
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           onError={() => setMissingUri(uri)}
           style={StyleSheet.absoluteFill}
         />
@@ -39,7 +39,7 @@ export function ItemPhoto({ item }: { item: Item }): ReactNode {
           <Image
             source={{ uri }}
             accessible
-            alt={t('photo.of', { name: item.name })}
+            accessibilityLabel={t('photo.of', { name: item.name })}
             contentFit="contain"
             style={styles.expanded}
           />

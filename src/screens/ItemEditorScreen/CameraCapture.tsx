@@ -77,7 +77,7 @@ function Review({ uri, onRetake, onSave }: ReviewProps): ReactNode {
         <Image
           source={{ uri }}
           accessible
-          alt={t('photo.camera.preview')}
+          accessibilityLabel={t('photo.camera.preview')}
           contentFit="contain"
           style={styles.fill}
         />

@@ -53,7 +53,7 @@ export function PhotoButton(): ReactNode {
         onPress={hasPlus ? () => setStep('sources') : openPaywall}
         style={styles.button}
       >
-        <Icon name={hasPhoto ? 'image-edit-outline' : 'camera-outline'} color="primary" size={22} />
+        <Icon name={hasPhoto ? 'camera' : 'camera-outline'} color="primary" size={22} />
         {!hasPlus && (
           <View style={styles.badge}>
             <Badge label={t('common.plus')} tone="warning" />

@@ -36,8 +36,21 @@ function Plans({ checkout }: { checkout: Checkout }): ReactNode {
   });
 
   if (data?.length) return <PlanPicker plans={data} checkout={checkout} />;
-  if (isFetching) return <StateMessage isLoading title={t('plus.loading')} />;
+  return (
+    <>
+      {isFetching ? (
+        <StateMessage isLoading title={t('plus.loading')} />
+      ) : (
+        <LoadError error={error} onRetry={() => void refetch()} />
+      )}
+      {checkout.notice && <Notice {...checkout.notice} />}
+    </>
+  );
+}
 
+/** `error` is null when the store answered with no plans. */
+function LoadError({ error, onRetry }: { error: Error | null; onRetry(): void }): ReactNode {
+  const { t } = useTranslation();
   const code = error ? getBillingErrorCode(error) : 'unavailable';
   const cause = code === 'cancelled' ? 'failed' : code;
   return (
@@ -46,7 +59,7 @@ function Plans({ checkout }: { checkout: Checkout }): ReactNode {
       title={t(`plus.loadErrors.${cause}.title`)}
       message={t(`plus.loadErrors.${cause}.message`)}
     >
-      <Button label={t('common.retry')} variant="secondary" onPress={() => void refetch()} />
+      <Button label={t('common.retry')} variant="secondary" onPress={onRetry} />
     </StateMessage>
   );
 }
@@ -65,7 +78,6 @@ export function Offer(): ReactNode {
         <Notice message={t('plus.endedNotice', { date: formatDate(toCalendarDate(expiresAt)) })} />
       )}
       <Plans checkout={checkout} />
-      {checkout.notice && <Notice {...checkout.notice} />}
       <View style={styles.footnotes}>
         <View style={styles.links}>
           <TextButton

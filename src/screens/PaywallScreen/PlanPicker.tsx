@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { playSelectionHaptic } from '@/components/haptics';
+import { Notice } from '@/components/Notice';
 import type { PlanId } from '@/domain/entitlement';
 import type { Plan } from '@/services/billing';
 
@@ -37,6 +38,7 @@ export function PlanPicker({ plans, checkout }: PlanPickerProps): ReactNode {
           />
         ))}
       </View>
+      {checkout.notice && <Notice {...checkout.notice} />}
       {selectedPlan && (
         <Button
           label={t(`plus.plans.${selectedPlan.id}.purchase`, { price: selectedPlan.price })}

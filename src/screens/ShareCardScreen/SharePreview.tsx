@@ -22,6 +22,8 @@ import { radii, spacing } from '@/themes/tokens';
 import { ShareCard } from './ShareCard';
 import { buildShareContent } from './shareContent';
 
+type ShareFormat = 'image' | 'text';
+
 const MAX_CARD_WIDTH = 400;
 
 /** A multiple of 4, so that the 4:5 card is a whole number of points high. */
@@ -55,11 +57,16 @@ export function SharePreview({ summary, onBack }: SharePreviewProps): ReactNode 
   }
 
   const share = useMutation({
-    mutationFn: (format: 'image' | 'text') =>
+    mutationFn: (format: ShareFormat) =>
       format === 'image' ? shareImage() : shareSheet.shareText(content.summaryText),
     gcTime: 0,
     onError: () => showToast({ message: t('share.failed'), isError: true }),
   });
+
+  function openShareSheet(format: ShareFormat): void {
+    // Android rejects a second request while its sheet is opening.
+    if (!share.isPending) share.mutate(format);
+  }
 
   return (
     <Screen
@@ -86,14 +93,14 @@ export function SharePreview({ summary, onBack }: SharePreviewProps): ReactNode 
           label={t('share.image')}
           icon="share-variant-outline"
           isBusy={share.isPending && share.variables === 'image'}
-          onPress={() => share.mutate('image')}
+          onPress={() => openShareSheet('image')}
         />
       }
     >
       <Section
         title={t('share.summary')}
         accessory={
-          <TextButton label={t('share.text')} icon="text" onPress={() => share.mutate('text')} />
+          <TextButton label={t('share.text')} icon="text" onPress={() => openShareSheet('text')} />
         }
       >
         <OutlinedCard>
