@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { CalendarDate } from '@/domain/records';
 import { useFormatters } from '@/i18n/LocaleProvider';
@@ -40,10 +39,7 @@ export function DateInput({
       {(openPicker) => (
         <Touchable
           label={`${label}: ${formatDate(value)}`}
-          onPress={() => {
-            Keyboard.dismiss();
-            openPicker();
-          }}
+          onPress={openPicker}
           style={[styles.box, isInvalid && styles.invalid]}
         >
           <AppText variant="input" style={styles.valueText}>
