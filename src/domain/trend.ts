@@ -10,8 +10,8 @@ const RANGE_MONTH_COUNTS = { month: 1, halfYear: 6, year: 12 } as const;
 const AVERAGE_DAYS_PER_MONTH = 365.25 / 12;
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
-/** About one per point of a phone's width, and more than the days of a year. */
-const MAX_POINT_COUNT = 400;
+/** Enough for every day of a month. More would draw each use of a long range as a jagged step. */
+const MAX_POINT_COUNT = 40;
 
 export interface TrendPoint {
   dayIndex: number;
