@@ -7,6 +7,7 @@ import type { CalendarDate, Timestamp } from './records';
 dayjs.extend(utc);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const MS_PER_DAY = 86_400_000;
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 /** The date of `instant` in the device's time zone. */
@@ -26,7 +27,8 @@ export function isCalendarDate(text: string): boolean {
 
 /** Negative when `end` precedes `start`. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
-  return dayjs.utc(end).diff(dayjs.utc(start), 'day');
+  // Without dayjs, whose parsing would dominate a trend's time. A bare date parses as UTC.
+  return (Date.parse(end) - Date.parse(start)) / MS_PER_DAY;
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

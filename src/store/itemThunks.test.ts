@@ -68,6 +68,11 @@ describe('changeItemStatus', () => {
     });
   });
 
+  it('corrects the later of two sales on one date', async () => {
+    const { events } = await applyChanges(sale, reopening, sale, { ...sale, proceeds: '90' });
+    expect(events.map(({ proceeds }) => proceeds)).toEqual(['80', null, '90']);
+  });
+
   it.each(['active', 'idle', 'givenAway'])('clears the proceeds on %s', async (status) => {
     const { changedItem } = await applyChanges(sale, { ...sale, status });
     expect(changedItem.saleProceeds).toBeNull();

@@ -36,7 +36,7 @@ export function changeItemStatus(item: Item, change: StatusChange): AppThunk {
     if (Object.keys(pickChangedFields(item, fields)).length === 0) return;
 
     const eventFields = { status: change.status, date: change.date, proceeds: fields.saleProceeds };
-    const currentEvent = selectStatusEvents(getState(), item.id).find(
+    const currentEvent = selectStatusEvents(getState(), item.id).findLast(
       (event) => event.status === item.status && event.date === item.statusDate,
     );
     dispatch(updateRecord(item, fields));
