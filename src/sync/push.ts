@@ -9,6 +9,8 @@ import { toWireRecord } from './wireRecords';
 
 const MAX_BATCH_BYTES = 1_000_000;
 
+type PushApi = Pick<ApiClient, 'pushRecords'>;
+
 /** Settings wait for the first pull, because those of a joined group win if it has any. */
 export function listPushableRecords({ store, refusedRecords }: SyncSession): AppRecord[] {
   const isFirstSync = selectIsFirstSync(store.getState());
@@ -30,7 +32,7 @@ function limitBatchBytes(records: AppRecord[]): AppRecord[] {
 }
 
 /** After a 422, the records that it does not name stay dirty for the next pass. */
-async function pushBatch(session: SyncSession, api: ApiClient, batch: AppRecord[]): Promise<void> {
+async function pushBatch(session: SyncSession, api: PushApi, batch: AppRecord[]): Promise<void> {
   try {
     await session.pushLimit.measureRequest(batch.length, () =>
       api.pushRecords(batch.map(toWireRecord)),
@@ -47,7 +49,7 @@ async function pushBatch(session: SyncSession, api: ApiClient, batch: AppRecord[
 
 async function pushInBatches(
   session: SyncSession,
-  api: ApiClient,
+  api: PushApi,
   records: AppRecord[],
 ): Promise<void> {
   const totalCount = records.length;
@@ -65,7 +67,7 @@ async function pushInBatches(
 }
 
 /** Pushes until no pushable record is left, including those edited in the meantime. */
-export async function pushDirtyRecords(session: SyncSession, api: ApiClient): Promise<void> {
+export async function pushDirtyRecords(session: SyncSession, api: PushApi): Promise<void> {
   let records = listPushableRecords(session);
   while (records.length > 0) {
     await pushInBatches(session, api, records);

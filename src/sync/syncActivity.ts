@@ -12,6 +12,7 @@ export type SyncProgress =
 export interface SyncActivity {
   /** This device's identity, once read from the token storage. */
   device: DeviceCredentials | null;
+  isConnected: boolean;
   isRunning: boolean;
   /** Why the last cycle failed. */
   failure: 'unreachable' | 'unauthorized' | null;
@@ -31,6 +32,7 @@ export interface SyncActivityStore {
 
 const INITIAL_ACTIVITY: SyncActivity = {
   device: null,
+  isConnected: true,
   isRunning: false,
   failure: null,
   progress: null,

@@ -40,7 +40,6 @@ export function createSyncEngine({
 
   let isStarted = false;
   let isForeground = true;
-  let isConnected = true;
   let previousState = store.getState();
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
   let socket: { token: string; close: Unsubscribe } | undefined;
@@ -48,7 +47,7 @@ export function createSyncEngine({
   const scheduler = createCycleScheduler({
     session,
     queryClient,
-    shouldRetry: () => isForeground && isConnected,
+    shouldRetry: () => isForeground && activity.get().isConnected,
   });
 
   function isActive(): boolean {
@@ -60,7 +59,7 @@ export function createSyncEngine({
   }
 
   function updateSocket(): void {
-    const { device, failure } = activity.get();
+    const { device, isConnected, failure } = activity.get();
     const shouldBeOpen = isActive() && isForeground && isConnected && failure !== 'unauthorized';
     const token = shouldBeOpen ? device?.token : undefined;
     if (token === socket?.token) return;
@@ -89,12 +88,10 @@ export function createSyncEngine({
     if (isSyncToggled) startOrCancelSync();
   }
 
-  function setIsConnected(nextIsConnected: boolean): void {
-    if (nextIsConnected === isConnected) return;
-    isConnected = nextIsConnected;
+  function setIsConnected(isConnected: boolean): void {
+    if (isConnected === activity.get().isConnected) return;
+    activity.update({ isConnected });
     if (isConnected) requestCycle();
-    else activity.update({ failure: activity.get().failure ?? 'unreachable' });
-    updateSocket();
   }
 
   function setIsForeground(nextIsForeground: boolean): void {

@@ -12,7 +12,7 @@ export interface SyncStatusInput {
 export function getSyncStatus({
   isSetUp,
   isEnabled,
-  activity: { failure, progress, finishedAt },
+  activity: { isConnected, failure, progress, finishedAt },
   queuedCount,
 }: SyncStatusInput): SyncStatus {
   if (!isSetUp) return 'notSetUp';
@@ -20,6 +20,6 @@ export function getSyncStatus({
   // A retry shows as syncing only once it moves records, so the status does not flicker.
   if (progress) return 'syncing';
   if (failure === 'unauthorized') return 'relinkRequired';
-  if (failure === 'unreachable') return 'paused';
+  if (failure === 'unreachable' || !isConnected) return 'paused';
   return finishedAt === null || queuedCount > 0 ? 'syncing' : 'upToDate';
 }

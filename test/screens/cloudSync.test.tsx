@@ -68,6 +68,19 @@ describe('while pushes fail', () => {
   });
 });
 
+it('shows "Sync paused" when a cycle finishes after the device went offline', async () => {
+  const { app, connection } = await renderSyncedApp();
+  let releaseResponse;
+  connection.interceptOnce('/sync/pull', async (_request, forward) => {
+    await new Promise((resolve) => (releaseResponse = resolve));
+    return forward();
+  });
+  await app.advanceDays(0);
+  await app.setConnected(false);
+  await act(async () => releaseResponse());
+  expect(await findStatus('Sync paused')).toBeOnTheScreen();
+});
+
 it('counts a record that the server refuses', async () => {
   await renderSyncedApp({ records: [buildItem({ name: 'x'.repeat(81) })] });
   expect(screen.getByText(/didn’t accept 1 record\./)).toBeOnTheScreen();

@@ -94,6 +94,8 @@ export class Simulation {
     await sleep(this.pickInteger(MAX_LATENCY_MS));
     if (isFault(0.04)) throw createNetworkError();
     if (isFault(0.03)) return { status: 503, body: { detail: 'Unavailable' } };
+    // The server may end a page early, which spreads a pull over several requests.
+    if (request.path === '/sync/pull' && isFault(0.3)) request.query.limit = 3;
     const response = forward();
     // The duplicate arrives late, possibly after newer requests.
     if (request.path === '/sync/push' && isFault(0.15))
