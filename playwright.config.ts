@@ -42,6 +42,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: '*.spec.ts', timeout: 1_200_000 },
     {
       name: 'screenshots',
       testDir: 'test/screenshots',
