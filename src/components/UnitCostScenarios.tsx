@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,9 @@ import { AppText } from './AppText';
 import { Columns } from './Columns';
 import { Figure } from './Figure';
 import { OutlinedCard } from './OutlinedCard';
+
+// A longer cost would be too small to read in a column, so the scenarios stack.
+const MAX_COLUMN_COST_LENGTH = 10;
 
 interface UnitCostScenariosProps {
   title: string;
@@ -32,9 +35,18 @@ export function UnitCostScenarios({
 }: UnitCostScenariosProps): ReactNode {
   const { t } = useTranslation();
   const { formatUnitCost } = useFormatters();
+  const scenarios = counts.map((count) => ({
+    count,
+    cost: formatUnitCost(divideAmount(price, count), currency),
+  }));
+  const Container = scenarios.some(({ cost }) => cost.length > MAX_COLUMN_COST_LENGTH)
+    ? Fragment
+    : Columns;
 
-  function renderScenario(count: number, index: number): ReactNode {
-    const cost = formatUnitCost(divideAmount(price, count), currency);
+  function renderScenario(
+    { count, cost }: { count: number; cost: string },
+    index: number,
+  ): ReactNode {
     const countText = t(`units.${mode}.count`, { count });
     const isMuted = emphasizedCount !== undefined && count !== emphasizedCount;
     return (
@@ -61,7 +73,7 @@ export function UnitCostScenarios({
       <AppText variant="overline" color="onSurfaceMuted" role="heading">
         {title}
       </AppText>
-      <Columns>{counts.map(renderScenario)}</Columns>
+      <Container>{scenarios.map(renderScenario)}</Container>
     </OutlinedCard>
   );
 }

@@ -1,8 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { toWireRecord } from '@/sync/wireRecords';
 
 import { buildCoolingEntry, buildSettings } from '../builders';
 import { FakeNotificationScheduler } from '../fakes/FakeNotificationScheduler';
 import { renderApp } from '../renderApp';
+import { renderSyncedApp } from '../sync/renderSyncedApp';
 import { enterText, press } from '../userActions';
 
 const entry = buildCoolingEntry({ decideAfter: '2027-01-31' });
@@ -106,6 +109,16 @@ describe('a reminder', () => {
     await launchApp('granted', { initialUrl: detailUrl });
     await press('Skipped: Headphones');
     expect(scheduler.reminders).toEqual([]);
+  });
+
+  it('is scheduled for an entry that arrives by sync', async () => {
+    scheduler.permission = 'granted';
+    const { addDevice } = await renderSyncedApp({ services: { notificationScheduler: scheduler } });
+    await press('Link another device');
+    await screen.findByText('7KQ4-0001');
+    const tablet = await addDevice('Tablet', '7KQ40001');
+    await tablet.pushRecords([toWireRecord(entry)]);
+    await waitFor(() => expect(scheduler.reminders).toMatchObject([{ entryId: entry.id }]));
   });
 
   it('opens its entry when tapped', async () => {

@@ -19,11 +19,7 @@ export function EntryFormFields({ context }: { context: EntryFormContext }): Rea
       {entry && currency !== entry.currency && (
         <Notice message={t('editor.notConverted', { currency })} />
       )}
-      <TextField
-        name="name"
-        label={t('common.name')}
-        placeholder={t('cooling.editor.namePlaceholder')}
-      />
+      <TextField name="name" label={t('common.name')} placeholder={t('editor.namePlaceholder')} />
       {!isDecided && (
         <WaitDaysField
           name="waitDays"

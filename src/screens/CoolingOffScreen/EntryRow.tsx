@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Figure } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
 import { TONE_COLORS } from '@/components/tones';
 import { Touchable } from '@/components/Touchable';
@@ -74,9 +75,13 @@ export function EntryRow({ entry, today, onPress }: EntryRowProps): ReactNode {
             {status}
           </AppText>
         </View>
-        <AppText variant="amountSmall" style={styles.price}>
-          {price}
-        </AppText>
+        {isStacked ? (
+          <Figure text={price} variant="amountSmall" color="onSurface" />
+        ) : (
+          <AppText variant="amountSmall" style={styles.price}>
+            {price}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );

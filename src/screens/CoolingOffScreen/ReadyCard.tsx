@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { Figure } from '@/components/Figure';
 import { OutlinedCard } from '@/components/OutlinedCard';
 import { SplitRow } from '@/components/SplitRow';
 import { Touchable } from '@/components/Touchable';
@@ -9,6 +10,7 @@ import { calculateWaitProgress } from '@/domain/coolingOff';
 import type { CalendarDate, CoolingEntry } from '@/domain/records';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { DecisionButtons } from '@/screens/CoolingEntryScreen/DecisionButtons';
+import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
 import { spacing } from '@/themes/tokens';
 
@@ -22,6 +24,7 @@ interface ReadyCardProps {
 export function ReadyCard({ entry, today, onPress }: ReadyCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
+  const { hasLargeText } = useLayout();
   const styles = useStyles();
   const price = formatAmount(entry.price, entry.currency);
   const sentences = [
@@ -39,9 +42,10 @@ export function ReadyCard({ entry, today, onPress }: ReadyCardProps): ReactNode 
       >
         <SplitRow>
           <AppText variant="strong">{entry.name}</AppText>
-          <AppText variant="amountSmall">{price}</AppText>
+          {!hasLargeText && <AppText variant="amountSmall">{price}</AppText>}
         </SplitRow>
-        <AppText color="onSurfaceMuted" numberOfLines={3}>
+        {hasLargeText && <Figure text={price} variant="amountSmall" color="onSurface" />}
+        <AppText color="onSurfaceMuted" numberOfLines={hasLargeText ? 6 : 3}>
           {description}
         </AppText>
       </Touchable>
