@@ -129,6 +129,7 @@ export interface ImportedExtraCost {
 /** What a row states, without fallback values. Null stands for blank or unreadable. */
 export interface RowValues {
   name: string | null;
+  category: string | null;
   price: Amount | null;
   currency: CurrencyCode;
   purchaseDate: CalendarDate | null;

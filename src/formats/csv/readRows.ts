@@ -132,6 +132,7 @@ function rejectRow(
     rowNumber,
     values: {
       name: (name && cells[name.index]) || null,
+      category: null,
       price: null,
       currency: defaultCurrency,
       purchaseDate: null,
@@ -180,6 +181,7 @@ function readRow(
     rowNumber,
     values: {
       name,
+      category: optionalFields.category,
       price: statedPrice,
       currency,
       purchaseDate: statedDate,

@@ -39,7 +39,7 @@ export function ImportFlow({ file, onPickFile, onBack, onFinish }: ImportFlowPro
   const { run, startImport, undoRun } = useImportRun();
 
   const topBar = (
-    <TopBar title={t('import.title')} onBack={onBack}>
+    <TopBar title={t('import.shortTitle')} onBack={onBack}>
       {run.status === 'idle' && (
         <IconButton
           label={t('import.start.chooseAnother')}

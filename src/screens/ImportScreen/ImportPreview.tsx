@@ -12,6 +12,7 @@ import type {
   ImportOptions,
   ImportRow,
 } from '@/formats/csv/importTypes';
+import { useLayout } from '@/themes/LayoutContext';
 import { spacing } from '@/themes/tokens';
 
 import { ColumnList } from './ColumnList';
@@ -28,7 +29,7 @@ import { PreviewRow } from './PreviewRow';
 import { ProblemControls } from './ProblemControls';
 import { ProblemHeading, ProblemRow } from './ProblemRows';
 import { QuestionList } from './QuestionList';
-import type { ImportChoices } from './questions';
+import { isAnswered, type ImportChoices } from './questions';
 import { useColumnName } from './useColumnName';
 import type { CsvFile } from './useCsvFile';
 import { useImportPreview } from './useImportPreview';
@@ -56,6 +57,7 @@ export function ImportPreview({
   onImport,
 }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const getColumnName = useColumnName(table);
   const [tab, setTab] = useState<PreviewTab>('items');
   const preview = useImportPreview(rows, choices, context);
@@ -88,6 +90,15 @@ export function ImportPreview({
     ),
   };
 
+  const tabControl = (
+    <SegmentedControl<PreviewTab>
+      label={t('import.review.show')}
+      options={PREVIEW_TABS.map((value) => ({ value, label: t(`import.review.${value}`) }))}
+      value={tab}
+      onChange={setTab}
+    />
+  );
+
   function renderEntry(entry: PreviewEntry): ReactNode {
     switch (entry.type) {
       case 'controls':
@@ -105,6 +116,7 @@ export function ImportPreview({
         return (
           <ProblemHeading
             group={entry.group}
+            isPending={!isAnswered(entry.group, choices)}
             columnName={columnIndex === null ? null : getColumnName(columnIndex)}
           />
         );
@@ -150,16 +162,11 @@ export function ImportPreview({
             onChange={onChange}
             onOpenTab={setTab}
           />
+          {hasLargeText && tabControl}
         </View>
       }
-      pinnedBar={
-        <SegmentedControl<PreviewTab>
-          label={t('import.review.show')}
-          options={PREVIEW_TABS.map((value) => ({ value, label: t(`import.review.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      }
+      // With large text the stacked tabs would cover most of the list.
+      pinnedBar={!hasLargeText && tabControl}
       rows={entries}
       getRowKey={(entry) => entry.key}
       getRowType={(entry) => entry.type}

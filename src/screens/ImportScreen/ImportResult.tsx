@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { HeroFigure } from '@/components/screen/HeroFigure';
 import { ListScreen } from '@/components/screen/ListScreen';
-import { TextButton } from '@/components/TextButton';
 import type { CalendarDate } from '@/domain/records';
 import type { AcceptedRow } from '@/formats/csv/importTypes';
+import { spacing } from '@/themes/tokens';
 
 import { PreviewRow } from './PreviewRow';
 
@@ -35,19 +37,23 @@ export function ImportResult({
         <HeroFigure
           label={t('import.result.label', { file: fileName })}
           figure={t('import.result.items', { count: rows.length })}
-          caption={t('import.result.caption')}
         />
+      }
+      panelHeader={
+        <View style={styles.panelHeader}>
+          <Notice
+            tone="success"
+            message={t('import.result.message')}
+            action={{ label: t('import.result.undo'), onPress: onUndo }}
+          />
+        </View>
       }
       rows={rows}
       getRowKey={(row) => String(row.rowNumber)}
       renderRow={(row) => <PreviewRow row={row} flag={null} today={today} />}
-      footer={
-        <>
-          {/* Above the main button, so that a double tap on Import cannot undo it. */}
-          <TextButton label={t('import.result.undo')} icon="undo" onPress={onUndo} />
-          <Button label={t('import.result.seeItems')} onPress={onFinish} />
-        </>
-      }
+      footer={<Button label={t('import.result.seeItems')} onPress={onFinish} />}
     />
   );
 }
+
+const styles = StyleSheet.create({ panelHeader: { paddingVertical: spacing.md } });

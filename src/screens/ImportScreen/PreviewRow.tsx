@@ -17,7 +17,6 @@ import { createStyles } from '@/themes/ThemeContext';
 import { sizes, spacing } from '@/themes/tokens';
 
 const FLAG_TONES = { duplicate: 'neutral', pending: 'warning', rejected: 'danger' } as const;
-const UNKNOWN_ITEM = { category: null, icon: null };
 
 export type RowFlag = keyof typeof FLAG_TONES;
 
@@ -63,7 +62,9 @@ export const PreviewRow = memo(function PreviewRow({
       aria-label={[name, outcome, ...details].join(', ')}
       style={styles.row}
     >
-      {!hasLargeText && <ItemAvatar item={preview?.item ?? UNKNOWN_ITEM} />}
+      {!hasLargeText && (
+        <ItemAvatar item={preview?.item ?? { category: values.category, icon: null }} />
+      )}
       <SplitRow style={styles.text}>
         <View style={styles.description}>
           <AppText variant="strong" numberOfLines={2}>
@@ -79,7 +80,11 @@ export const PreviewRow = memo(function PreviewRow({
           <Badge label={flagText} tone={FLAG_TONES[flag]} />
         ) : (
           <View style={styles.cost}>
-            {costText && <AppText variant="amountSmall">{costText}</AppText>}
+            {costText && (
+              <AppText variant="amountSmall" style={styles.amount}>
+                {costText}
+              </AppText>
+            )}
             <AppText variant="caption" color="onSurfaceMuted">
               {unitText}
             </AppText>
@@ -102,5 +107,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   text: { flex: 1 },
   description: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 3 },
-  cost: { alignItems: 'flex-end', maxWidth: '100%' },
+  cost: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
+  amount: { maxWidth: '100%' },
 }));

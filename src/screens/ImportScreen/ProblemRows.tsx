@@ -12,12 +12,15 @@ import { spacing } from '@/themes/tokens';
 interface ProblemHeadingProps {
   group: ProblemGroup;
   columnName: string | null;
+  /** The group is a question that the user has yet to answer. */
+  isPending: boolean;
 }
 
-export function ProblemHeading({ group, columnName }: ProblemHeadingProps): ReactNode {
+export function ProblemHeading({ group, columnName, isPending }: ProblemHeadingProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isError = group.severity === 'error';
+  const isError = group.severity === 'error' && !isPending;
+  const warningLabel = t(isPending ? 'import.row.pending' : 'import.problems.adjusted');
   const rowCountText = t('import.review.rows', { count: group.occurrences.length });
   return (
     <View style={styles.heading}>
@@ -29,7 +32,7 @@ export function ProblemHeading({ group, columnName }: ProblemHeadingProps): Reac
           {columnName ? `${columnName} · ${rowCountText}` : rowCountText}
         </AppText>
         <Badge
-          label={t(isError ? 'import.row.rejected' : 'import.problems.adjusted')}
+          label={isError ? t('import.row.rejected') : warningLabel}
           tone={isError ? 'danger' : 'warning'}
         />
       </SplitRow>

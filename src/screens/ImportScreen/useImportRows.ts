@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { CsvTable, ImportContext, ImportOptions, ImportRow } from '@/formats/csv/importTypes';
 import { mapInBatches } from '@/formats/csv/mapInBatches';
@@ -9,6 +9,7 @@ interface ImportRowsState {
   rows: readonly ImportRow[] | null;
   /** Whether `rows` was read with the current options. */
   isCurrent: boolean;
+  /** The progress of the first reading. Later ones would re-render the list on every batch. */
   progressRatio: number;
 }
 
@@ -20,16 +21,17 @@ export function useImportRows(
 ): ImportRowsState {
   const [result, setResult] = useState<{ rows: ImportRow[]; options: ImportOptions } | null>(null);
   const [progressRatio, setProgressRatio] = useState(0);
+  const hasResult = useRef(false);
 
   useEffect(() => {
     const controller = new AbortController();
-    const { signal } = controller;
+    const onProgress = hasResult.current ? undefined : setProgressRatio;
     const readRow = createRowReader(table, options, context);
-    void mapInBatches(table.rows, readRow, { signal, onProgress: setProgressRatio }).then(
+    void mapInBatches(table.rows, readRow, { signal: controller.signal, onProgress }).then(
       (rows) => {
         if (!rows) return;
+        hasResult.current = true;
         setResult({ rows, options });
-        setProgressRatio(0);
       },
     );
     return () => controller.abort();
