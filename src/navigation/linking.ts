@@ -1,9 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { StackParams } from '@/routes';
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['wellworn://'],
+  // The default gives up after 150 ms, which would drop a widget's link on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // A screen opened by a link has the tabs beneath it to go back to.
     initialRouteName: 'Tabs',

@@ -1,0 +1,53 @@
+import type { ImageProps } from '@expo/ui/swift-ui';
+
+import type { WidgetIcon } from '@/services/widgets';
+
+export type SfSymbol = NonNullable<ImageProps['systemName']>;
+
+/** The widget extension has no icon font. Every symbol here exists on iOS 16. */
+export const SF_SYMBOLS: Record<WidgetIcon, SfSymbol> = {
+  tag: 'tag.fill',
+  hanger: 'tshirt',
+  'tshirt-crew': 'tshirt.fill',
+  'shoe-sneaker': 'shoeprints.fill',
+  'shoe-heel': 'shoeprints.fill',
+  'bag-personal': 'backpack.fill',
+  purse: 'bag.fill',
+  watch: 'clock.fill',
+  sunglasses: 'eyeglasses',
+  laptop: 'laptopcomputer',
+  cellphone: 'iphone',
+  tablet: 'ipad',
+  headphones: 'headphones',
+  camera: 'camera.fill',
+  television: 'tv',
+  controller: 'gamecontroller.fill',
+  coffee: 'cup.and.saucer.fill',
+  'pot-steam': 'frying.pan.fill',
+  blender: 'fork.knife',
+  fridge: 'refrigerator.fill',
+  sofa: 'sofa.fill',
+  bed: 'bed.double.fill',
+  'floor-lamp': 'lamp.floor.fill',
+  'washing-machine': 'washer.fill',
+  vacuum: 'sparkles',
+  tools: 'wrench.and.screwdriver.fill',
+  flower: 'camera.macro',
+  bike: 'bicycle',
+  dumbbell: 'dumbbell.fill',
+  tennis: 'tennis.racket',
+  ski: 'figure.skiing.downhill',
+  tent: 'tent.fill',
+  car: 'car.fill',
+  'bag-suitcase': 'suitcase.fill',
+  'guitar-acoustic': 'guitars.fill',
+  'book-open-variant': 'book.fill',
+  'baby-carriage': 'stroller.fill',
+  paw: 'pawprint.fill',
+  lipstick: 'mouth.fill',
+  ticket: 'ticket.fill',
+  wallet: 'creditcard.fill',
+  lock: 'lock.fill',
+  plus: 'plus',
+  refresh: 'arrow.clockwise',
+};
