@@ -51,8 +51,9 @@ defineScenes([
     await page.getByText(/^[0-9A-Z]{4}-[0-9A-Z]{4}$/).waitFor();
   }),
   buildScene('sync-linked', linkTablet),
-  buildScene('sync-enter-code', async ({ page, t, tap }) => {
+  buildScene('sync-enter-code', async ({ app, page, t, tap }) => {
     await tap('sync.join.title');
+    await app.waitForIdle();
     await page.getByRole('textbox', { name: t('sync.join.field') }).fill('7KQ4-M2');
     await tap('sync.join.submit');
   }),

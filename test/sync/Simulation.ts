@@ -46,7 +46,7 @@ export class Simulation {
     [1, (device) => this.changeStatus(device)],
     [1, (device) => this.toggleDeletion(device)],
     [1, (device) => this.changeSettings(device)],
-    [1, () => this.editItemEverywhere()],
+    [2, () => this.editItemWithTie()],
     [2, ({ connection }) => connection.setOnline(Math.random() < 0.6)],
     [1, ({ engine }) => engine.setIsForeground(Math.random() < 0.7)],
     [1, (device) => device.dispatch(preferencesChanged({ syncEnabled: Math.random() < 0.8 }))],
@@ -151,10 +151,12 @@ export class Simulation {
     if (item) device.dispatch(updateRecord(item, { name: this.pickName() }));
   }
 
-  /** Devices whose clocks are behind the item's `updatedAt` give their edits equal timestamps. */
-  private editItemEverywhere() {
-    const item = this.pickItem(this.devices[0]);
-    for (const device of this.devices) this.editItem(device, item);
+  /** Both clocks are behind the item's `updatedAt`, so the two edits get equal timestamps. */
+  private editItemWithTie() {
+    const [first, second] = this.devices;
+    const now = new Date().toISOString();
+    const item = selectItems(first.store.getState()).find(({ updatedAt }) => updatedAt > now);
+    if (item) for (const device of [first, second]) this.editItem(device, item);
   }
 
   private editUse(device) {
