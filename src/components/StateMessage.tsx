@@ -48,7 +48,13 @@ export function StateMessage({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { gap: 10, paddingVertical: spacing.lg },
+  container: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    gap: 10,
+    paddingVertical: spacing.lg,
+  },
   iconCircle: {
     alignSelf: 'center',
     alignItems: 'center',

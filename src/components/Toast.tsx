@@ -56,12 +56,19 @@ const toastConfig: ToastConfig = {
   app: ({ isVisible, props }) => isVisible && <ToastCard {...(props as ToastContent)} />,
 };
 
-export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+/** `isBelowTopBar` keeps a screen's back button reachable while a toast shows. */
+export function ToastHost({ isBelowTopBar }: { isBelowTopBar: boolean }): ReactNode {
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + (isBelowTopBar ? sizes.topBar : 0);
+  return (
+    <View style={[styles.host, { top }]}>
+      <Toast config={toastConfig} topOffset={spacing.xs} />
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  host: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

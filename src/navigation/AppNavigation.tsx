@@ -1,5 +1,11 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 
 import { SheetProvider } from '@/components/sheet/SheetProvider';
 import { ToastHost } from '@/components/Toast';
@@ -7,6 +13,7 @@ import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 import { usePhotoCleanup } from '@/hooks/usePhotoCleanup';
 import { useReminders } from '@/hooks/useReminders';
 import { useWidgets } from '@/hooks/useWidgets';
+import type { StackParams } from '@/routes';
 import { useTheme } from '@/themes/ThemeContext';
 
 import { linking } from './linking';
@@ -22,8 +29,21 @@ function BackgroundEffects(): ReactNode {
   return null;
 }
 
+function NavigationToastHost({
+  navigationRef,
+}: {
+  navigationRef: NavigationContainerRef<StackParams>;
+}): ReactNode {
+  const isAboveTabs = useSyncExternalStore(
+    (onChange) => navigationRef.addListener('state', onChange),
+    () => navigationRef.isReady() && navigationRef.getRootState()?.index !== 0,
+  );
+  return <ToastHost isBelowTopBar={isAboveTabs} />;
+}
+
 export function AppNavigation(): ReactNode {
   const { colorScheme, colors } = useTheme();
+  const navigationRef = useNavigationContainerRef<StackParams>();
   const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -32,6 +52,7 @@ export function AppNavigation(): ReactNode {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
@@ -42,7 +63,7 @@ export function AppNavigation(): ReactNode {
           <RootNavigator />
         </WriteFailureBanner>
       </SheetProvider>
-      <ToastHost />
+      {isReady && <NavigationToastHost navigationRef={navigationRef} />}
       {/* A reminder or a widget that launched the app navigates as soon as this mounts. */}
       {isReady && <BackgroundEffects />}
     </NavigationContainer>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +15,8 @@ import { createStyles, useTheme } from '@/themes/ThemeContext';
 import { radii, sizes, spacing } from '@/themes/tokens';
 
 import { TabButton } from './TabButton';
+
+const BAR_PADDING = 7;
 
 const TABS = {
   Items: {
@@ -41,6 +43,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const tabNames = state.routeNames as (keyof TabParams)[];
   const selectedName = tabNames[state.index] ?? 'Items';
   const { add } = TABS[selectedName];
+  const [barWidth, setBarWidth] = useState(0);
+  const availableWidth = barWidth - 2 * BAR_PADDING - (tabNames.length - 1) * sizes.touchTarget;
 
   return (
     <View
@@ -52,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           : styles.centered,
       ]}
     >
-      <View style={styles.bar}>
+      <View onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)} style={styles.bar}>
         <BlurView intensity={30} tint={colorScheme} style={styles.blur} />
         <View role="tablist" style={styles.tabs}>
           {tabNames.map((name) => (
@@ -61,6 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               label={t(TABS[name].labelKey)}
               icon={TABS[name].icon}
               isSelected={name === selectedName}
+              availableWidth={availableWidth}
               badgeLabel={
                 name === 'CoolingOff' && readyEntryCount > 0
                   ? t('tabs.readyCount', { count: readyEntryCount })
@@ -91,8 +96,8 @@ const useStyles = createStyles(({ colors }) => ({
   container: {
     position: 'absolute',
     flexDirection: 'row',
-    gap: 10,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
   centered: { alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
@@ -101,9 +106,8 @@ const useStyles = createStyles(({ colors }) => ({
   tabs: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     minHeight: sizes.tabBar,
-    paddingHorizontal: 7,
+    paddingHorizontal: BAR_PADDING,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.border,

@@ -10,6 +10,14 @@ import { createStyles } from '@/themes/ThemeContext';
 import { durationsMs, radii } from '@/themes/tokens';
 
 const MAX_LABEL_WIDTH = 120;
+/** The icon, gap and padding of a tab that shows its label. */
+const LABELLED_TAB_CHROME_WIDTH = 48;
+
+/** An upper estimate. A Chinese or Japanese character is twice as wide as a Latin one. */
+function estimateLabelledWidth(label: string): number {
+  const wideCount = label.match(/[\u3000-\u9FFF]/g)?.length ?? 0;
+  return LABELLED_TAB_CHROME_WIDTH + (label.length + wideCount) * 7;
+}
 
 /** Widens on mount, which pushes the neighbouring tabs aside. */
 function TabLabel({ label }: { label: string }): ReactNode {
@@ -38,6 +46,8 @@ interface TabButtonProps {
   label: string;
   icon: IconName;
   isSelected: boolean;
+  /** The width that the other tabs leave. A label that needs more is left out. */
+  availableWidth: number;
   /** What the badge means, for screen readers. Without it there is no badge. */
   badgeLabel?: string;
   onPress(): void;
@@ -47,11 +57,13 @@ export function TabButton({
   label,
   icon,
   isSelected,
+  availableWidth,
   badgeLabel,
   onPress,
 }: TabButtonProps): ReactNode {
   const styles = useStyles();
-  const showsLabel = !useLayout().isCompact && isSelected;
+  const { isCompact } = useLayout();
+  const showsLabel = isSelected && !isCompact && estimateLabelledWidth(label) <= availableWidth;
   return (
     <Touchable
       label={badgeLabel ? `${label}, ${badgeLabel}` : label}
@@ -72,14 +84,14 @@ export function TabButton({
 const useStyles = createStyles(({ colors }) => ({
   tab: {
     flexDirection: 'row',
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     minHeight: 48,
-    minWidth: 46,
     borderRadius: radii.full,
   },
-  labelledTab: { flexShrink: 1, paddingHorizontal: 13 },
+  labelledTab: { flexShrink: 1, paddingHorizontal: 10 },
   label: { flexShrink: 1, overflow: 'hidden' },
   selectedTab: { backgroundColor: colors.primaryMuted },
   badge: {

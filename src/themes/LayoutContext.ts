@@ -26,7 +26,7 @@ export function calculateLayout(width: number, systemFontScale: number, textScal
     isWide: width >= sizes.wideLayout,
     isCompact: width < MIN_REGULAR_WIDTH || hasLargeText,
     hasLargeText,
-    sidePaneWidth: Math.max(376, Math.min(440, Math.round(width * 0.4))),
+    sidePaneWidth: Math.max(384, Math.min(440, Math.round(width * 0.4))),
     systemFontScale,
     textScale,
   };

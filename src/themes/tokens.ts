@@ -9,6 +9,7 @@ export const sizes = {
   input: 50,
   button: 54,
   settingsRow: 54,
+  topBar: 56,
   listRow: 66,
   tabBar: 64,
   /** The window width from which the list and the detail sit side by side. */

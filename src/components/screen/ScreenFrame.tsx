@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,7 +19,7 @@ export interface ScreenChromeProps {
   hero?: ReactNode;
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** Leaves room for the tab bar. In a wide layout, the hero moves beside the panel. */
+  /** Leaves room for the tab bar. In a wide landscape window, the hero moves beside the panel. */
   isTabRoot?: boolean;
 }
 
@@ -46,10 +46,11 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const { margin, tabBarClearance } = useBottomInsets();
   const { isWide } = useLayout();
+  const { width, height } = useWindowDimensions();
   const isPane = useIsPane();
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const isHeroBeside = isTabRoot && isWide && !isPane;
+  const isHeroBeside = isTabRoot && isWide && !isPane && width > height;
   const coversTabBar = isTabRoot && !isHeroBeside;
   const heroView = <View style={hero ? styles.hero : styles.heroSpacer}>{hero}</View>;
   const body = renderBody({
@@ -62,7 +63,7 @@ export function ScreenFrame({
     <View
       style={[
         styles.column,
-        !isPane && !isHeroBeside && styles.readableWidth,
+        !isPane && !(isTabRoot && isWide) && styles.readableWidth,
         { paddingTop: insets.top },
       ]}
     >

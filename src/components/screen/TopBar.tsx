@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/themes/tokens';
+import { sizes, spacing } from '@/themes/tokens';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: 6,
+    minHeight: sizes.topBar,
   },
   title: { flex: 1, paddingLeft: spacing.xs },
 });
