@@ -7,6 +7,33 @@ const APPLICATION_ID = 'app.wellworn';
 const NAVY = '#2D4263';
 const DARK_BACKGROUND = '#04050A';
 
+// Each `name` is one of WIDGET_NAMES in src/services/widgets.ts.
+const WIDGETS = [
+  {
+    name: 'ItemWidget',
+    label: 'Item',
+    description: 'What one item costs you per day or per use.',
+    previewImage: './assets/item-widget-preview.png',
+  },
+  {
+    name: 'MonthWidget',
+    label: 'This month',
+    description: 'What you have spent this month, against your allowance.',
+    previewImage: './assets/month-widget-preview.png',
+  },
+];
+
+// Android's headless task cannot use the fonts that the app loads at start-up.
+const WIDGET_FONTS = [
+  '@expo-google-fonts/outfit/400Regular/Outfit_400Regular.ttf',
+  '@expo-google-fonts/outfit/600SemiBold/Outfit_600SemiBold.ttf',
+  '@expo-google-fonts/unbounded/500Medium/Unbounded_500Medium.ttf',
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
+].map((fontPath) => `./node_modules/${fontPath}`);
+
+/** The shortest period that Android allows. It bounds how late a widget rolls over. */
+const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
+
 const config: ExpoConfig = {
   name: 'Wellworn',
   slug: 'wellworn',
@@ -46,6 +73,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withAndroidStorage.ts',
+    './plugins/withLatestIntent.ts',
+    './plugins/withoutLiveActivities.ts',
     './plugins/withoutPushEntitlement.ts',
     '@react-native-community/datetimepicker',
     [
@@ -64,6 +93,34 @@ const config: ExpoConfig = {
         imageWidth: 200,
         backgroundColor: NAVY,
         dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: WIDGETS.map(({ name, label, description }) => ({
+          name,
+          displayName: label,
+          description,
+          ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+        })),
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        fonts: WIDGET_FONTS,
+        widgets: WIDGETS.map((widget) => ({
+          ...widget,
+          minWidth: '110dp',
+          minHeight: '110dp',
+          targetCellWidth: 2,
+          targetCellHeight: 2,
+          resizeMode: 'horizontal|vertical',
+          updatePeriodMillis: WIDGET_UPDATE_PERIOD_MS,
+        })),
       },
     ],
   ],

@@ -12,7 +12,7 @@ import { notificationScheduler } from './notificationScheduler';
 import { photoPicker } from './photoPicker';
 import { shareSheet } from './shareSheet';
 import { tokenStorage } from './tokenStorage';
-import { widgetUpdater } from './widgetUpdater';
+import { widgetUpdater } from './widgets/widgetUpdater';
 
 export const deviceServices: Services = {
   apiBaseUrl: process.env.EXPO_PUBLIC_API_URL || null,

@@ -94,7 +94,7 @@ export function buildMonthContent(
     icon: 'wallet',
     title: t('allowance.spentIn', { month: formatDate(date, 'month') }),
     figure: formatAmount(spend, currency),
-    url: WIDGET_URLS.allowances,
+    url: allowance === null ? WIDGET_URLS.allowances : WIDGET_URLS.items,
     colors: getWidgetColors({ isWarning: overspend !== null }),
   } as const;
   if (allowance === null) {

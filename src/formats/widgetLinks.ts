@@ -1,6 +1,7 @@
 // Each path is a screen in src/navigation/linking.ts.
 export const WIDGET_URLS = {
   allowances: 'wellworn://settings/allowances',
+  items: 'wellworn://items',
   newItem: 'wellworn://edit-item',
   settings: 'wellworn://settings/widgets',
 } as const;

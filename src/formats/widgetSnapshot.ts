@@ -60,10 +60,12 @@ function buildDatedTimeline(
   const laterDates = Array.from({ length: TIMELINE_DAY_COUNT - 1 }, (_, index) =>
     addDays(today, index + 1),
   );
+  const todayContent = buildContent(today);
+  const outdatedContent = { ...buildMessageContent('outdated', t), url: todayContent.url };
   return [
-    buildEntry(today, buildContent(today)),
+    buildEntry(today, todayContent),
     ...laterDates.filter(isChangeDate).map((date) => buildEntry(date, buildContent(date))),
-    buildEntry(addDays(today, TIMELINE_DAY_COUNT), buildMessageContent('outdated', t)),
+    buildEntry(addDays(today, TIMELINE_DAY_COUNT), outdatedContent),
   ];
 }
 

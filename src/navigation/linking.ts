@@ -13,7 +13,7 @@ export const linking: LinkingOptions<StackParams> = {
     screens: {
       Tabs: {
         screens: {
-          Items: '',
+          Items: { path: '', alias: ['items'] },
           CoolingOff: 'cooling-off',
           Insights: 'insights',
           Settings: 'settings',

@@ -1,8 +1,9 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 
+import { Touchable } from '@/components/Touchable';
 import { estimateTextWidth } from '@/components/useFittedWidth';
 import type { WidgetContent } from '@/services/widgets';
 import { createStyles, useTheme } from '@/themes/ThemeContext';
@@ -33,18 +34,12 @@ function WidgetText({ text, variant, color, lineCount = 1 }: WidgetTextProps): R
   );
 }
 
-export function WidgetPreview({ content }: { content: WidgetContent }): ReactNode {
-  const { t } = useTranslation();
+function WidgetFace({ content, scale }: { content: WidgetContent; scale: number }): ReactNode {
   const styles = useStyles();
   const { icon, title, figure, caption, action, meter } = content;
   const colors = content.colors[useTheme().colorScheme];
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('widgets.preview', { content: content.accessibilityLabel })}
-      style={[styles.widget, { backgroundColor: colors.background }]}
-    >
+    <View style={[styles.widget, { backgroundColor: colors.background, transform: [{ scale }] }]}>
       <View style={styles.header}>
         <View style={[styles.circle, { backgroundColor: colors.iconBackground }]}>
           <MaterialCommunityIcons name={icon} size={widgetSizes.icon} color={colors.icon} />
@@ -77,7 +72,30 @@ export function WidgetPreview({ content }: { content: WidgetContent }): ReactNod
   );
 }
 
+interface WidgetPreviewProps {
+  content: WidgetContent;
+  onPress(): void;
+}
+
+/** Shrinks on a narrow phone, so that two previews fit side by side. */
+export function WidgetPreview({ content, onPress }: WidgetPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const rowWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const side = Math.min(widgetSizes.side, (rowWidth - spacing.md) / 2);
+  return (
+    <Touchable
+      label={t('widgets.preview', { content: content.accessibilityLabel })}
+      onPress={onPress}
+      style={[styles.frame, { width: side, height: side }]}
+    >
+      <WidgetFace content={content} scale={side / widgetSizes.side} />
+    </Touchable>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
+  frame: { alignItems: 'center', justifyContent: 'center' },
   widget: {
     width: widgetSizes.side,
     height: widgetSizes.side,

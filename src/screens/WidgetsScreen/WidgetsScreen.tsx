@@ -12,7 +12,6 @@ import { buildWidgetSnapshot } from '@/formats/widgetSnapshot';
 import { useWidgetInput } from '@/hooks/useWidgetInput';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/routes';
-import { WIDGET_NAMES } from '@/services/widgets';
 import { useAppDispatch } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferencesSlice';
 import { spacing } from '@/themes/tokens';
@@ -32,30 +31,33 @@ export function WidgetsScreen({ navigation }: ScreenProps<'Widgets'>): ReactNode
   const { items, itemId, figure, currency, allowance } = input;
   const item = input.itemSummary?.item;
 
+  function chooseItem(): void {
+    if (items.length === 0) navigation.navigate('ItemEditor');
+    else setOpenSheet('item');
+  }
+
   return (
     <Screen
       topBar={<TopBar title={t('settings.widgets')} onBack={navigation.goBack} />}
       hero={
         <View style={styles.previews}>
-          {WIDGET_NAMES.map((name) => (
-            <WidgetPreview key={name} content={snapshot[name][0].content} />
-          ))}
+          <WidgetPreview content={snapshot.ItemWidget[0].content} onPress={chooseItem} />
+          <WidgetPreview
+            content={snapshot.MonthWidget[0].content}
+            onPress={() => setOpenSheet('currency')}
+          />
         </View>
       }
     >
       <SettingsGroup title={t('widgets.itemWidget')}>
         {items.length === 0 ? (
-          <SettingsRow
-            icon="plus"
-            label={t('widgets.addItem')}
-            onPress={() => navigation.navigate('ItemEditor')}
-          />
+          <SettingsRow icon="plus" label={t('widgets.addItem')} onPress={chooseItem} />
         ) : (
           <SettingsRow
             icon="tag-outline"
             label={t('widgets.item')}
             value={item?.name ?? t('widgets.notChosen')}
-            onPress={() => setOpenSheet('item')}
+            onPress={chooseItem}
           />
         )}
         {item && (
@@ -103,6 +105,6 @@ export function WidgetsScreen({ navigation }: ScreenProps<'Widgets'>): ReactNode
 }
 
 const styles = StyleSheet.create({
-  previews: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
+  previews: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
   figureChoice: { padding: spacing.md },
 });
