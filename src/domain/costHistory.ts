@@ -24,12 +24,7 @@ type DayIndexLookup = (date: CalendarDate) => number;
 
 /** A date outside the ownership dates maps to the nearest owned day, so its record still counts. */
 function createDayIndexLookup(purchaseDate: CalendarDate, lastDayIndex: number): DayIndexLookup {
-  const dayIndexes = new Map<CalendarDate, number>();
-  return (date) => {
-    const dayIndex = dayIndexes.get(date) ?? countDaysBetween(purchaseDate, date);
-    dayIndexes.set(date, dayIndex);
-    return Math.min(Math.max(dayIndex, 0), lastDayIndex);
-  };
+  return (date) => Math.min(Math.max(countDaysBetween(purchaseDate, date), 0), lastDayIndex);
 }
 
 /** `initialUsageCount` accrues evenly from the purchase date to the day the item was added. */

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TODAY, buildItem, buildUsageRecord } from '../builders';
 import { pickDate, renderApp } from '../renderApp';
@@ -79,6 +80,17 @@ it('keeps a tick through a search that hides its row', async () => {
   await userEvent.type(screen.getByPlaceholderText('Search items'), 'boo');
   await press('button', 'Clear search');
   expect(listRowNames({ checked: true })).toEqual(['Coat']);
+});
+
+describe('with the keyboard open', () => {
+  const selectClosedState = useKeyboardState.getMockImplementation();
+  beforeEach(() => useKeyboardState.mockImplementation((select) => select({ isVisible: true })));
+  afterEach(() => useKeyboardState.mockImplementation(selectClosedState));
+
+  it('hides the day strip to leave room for the rows', async () => {
+    await openLogSeveral([coat]);
+    expect(screen.queryByRole('radio', { name: 'Yesterday' })).toBeNull();
+  });
 });
 
 it('filters by category', async () => {

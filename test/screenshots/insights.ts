@@ -35,7 +35,7 @@ defineScenes([
     name: 'compare',
     options: SAMPLE,
     path: COMPARE_PATH,
-    steps: compareWith('Espresso machine', 'Camera'),
+    steps: compareWith('Espresso machine', 'Camera', 'Road bike'),
   },
   { name: 'compare-picking', options: SAMPLE, path: COMPARE_PATH },
   {
@@ -45,14 +45,18 @@ defineScenes([
     steps: compareWith('Konzertflügelstimmwerkzeugaufbewahrungskoffer'),
   },
   { name: 'insights', options: SAMPLE, path: '/insights' },
-  {
-    name: 'insights-unused',
-    options: SAMPLE,
-    path: '/insights',
-    steps: ({ app }) => app.open({ ...SAMPLE, date: '2027-03-10' }, '/insights'),
-  },
+  { name: 'insights-many-items', options: { data: 'medium' }, path: '/insights' },
   { name: 'insights-empty', options: { data: 'empty' }, path: '/insights' },
   { name: 'insights-stress', options: STRESS, path: '/insights' },
   { name: 'log-several', options: SAMPLE, path: '/log-several' },
+  {
+    name: 'log-several-untick',
+    options: SAMPLE,
+    path: '/log-several',
+    steps: async ({ page, t }) => {
+      await page.getByRole('radio', { name: t('common.yesterday') }).click();
+      await page.getByRole('checkbox', { name: 'Wool coat' }).click();
+    },
+  },
   { name: 'log-several-stress', options: STRESS, path: '/log-several' },
 ]);

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ItemAvatar } from '@/components/ItemAvatar';
 import { Touchable } from '@/components/Touchable';
+import { MAX_COMPARED_COUNT } from '@/domain/comparison';
 import type { Item } from '@/domain/records';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { createStyles } from '@/themes/ThemeContext';
@@ -41,7 +42,13 @@ export function ComparisonTable({ items, rows, onRemove }: ComparisonTableProps)
             <View style={styles.removeMark}>
               <Icon name="close" size={12} />
             </View>
-            <AppText variant="labelStrong" align="right" numberOfLines={3} style={styles.name}>
+            <AppText
+              variant="labelStrong"
+              align="right"
+              numberOfLines={3}
+              shrinkFactor={items.length === MAX_COMPARED_COUNT ? 0.9 : 1}
+              style={styles.name}
+            >
               {item.name}
             </AppText>
           </Touchable>
@@ -85,7 +92,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   label: { width: LABEL_COLUMN_WIDTH },
   cell: { flex: 1, alignItems: 'flex-end' },
-  name: { maxWidth: '100%', marginTop: 6, paddingLeft: spacing.xs },
+  name: { maxWidth: '100%', marginTop: 6, paddingLeft: spacing.sm },
   removeMark: {
     position: 'absolute',
     top: -5,

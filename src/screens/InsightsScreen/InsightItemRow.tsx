@@ -47,6 +47,7 @@ function MarkIdleButton({ item }: { item: Item }): ReactNode {
       variant="secondary"
       size="small"
       onPress={markIdle}
+      style={{ flexShrink: 1 }}
     />
   );
 }
@@ -105,7 +106,7 @@ export function InsightItemRow({ itemId, listName }: InsightItemRowProps): React
           )}
         </View>
       </Touchable>
-      <View style={styles.actions}>
+      <View style={[styles.actions, !isCompact && styles.inlineActions]}>
         {listName === 'unused' && <MarkIdleButton item={item} />}
         {item.trackingMode === 'use' && (
           <LogUseButton
@@ -139,5 +140,7 @@ const useStyles = createStyles(({ colors }) => ({
   text: { flex: 1, gap: 2 },
   track: { marginTop: 3, borderRadius: radii.full, backgroundColor: colors.surfaceMuted },
   fill: { height: 4, borderRadius: radii.full, backgroundColor: colors.success },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // A long label wraps inside its button and leaves the name its room.
+  inlineActions: { maxWidth: '48%' },
 }));

@@ -11,6 +11,7 @@ import { useFormatters } from '@/i18n/LocaleProvider';
 import { useRelativeDate } from '@/i18n/useRelativeDate';
 import { useAppSelector } from '@/store/hooks';
 import { selectUsedDates } from '@/store/usageSelectors';
+import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
 import { radii, spacing } from '@/themes/tokens';
 
@@ -23,6 +24,7 @@ interface DayStripProps {
 export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
+  const { hasLargeText } = useLayout();
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const today = useToday();
@@ -42,7 +44,7 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
         role="radio"
         aria-checked={isSelected}
         onPress={() => onSelect(date)}
-        style={[styles.day, isSelected && styles.selectedDay]}
+        style={[styles.day, hasLargeText && styles.wideDay, isSelected && styles.selectedDay]}
       >
         <AppText variant="badge" color={isSelected ? 'onPrimary' : 'onGradient'}>
           {formatDate(date, 'weekday')}
@@ -85,6 +87,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.glassBorder,
     backgroundColor: colors.glass,
   },
+  wideDay: { paddingHorizontal: spacing.md },
   selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
   dot: { width: 5, height: 5, marginTop: 2, borderRadius: radii.full },
   usedDot: { backgroundColor: colors.success },

@@ -44,4 +44,4 @@ export function ItemFilterBar({ filter, categories, onChange }: ItemFilterBarPro
   );
 }
 
-const styles = StyleSheet.create({ bar: { gap: spacing.xs } });
+const styles = StyleSheet.create({ bar: { gap: spacing.xs, paddingTop: 6 } });

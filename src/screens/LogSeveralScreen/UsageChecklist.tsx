@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -32,6 +33,8 @@ export function UsageChecklist({ onClose }: { onClose(): void }): ReactNode {
   const today = useToday();
   const formatRelativeDate = useRelativeDate(today);
   const getPhotoUri = usePhotoUri();
+  // The day selector gives way to the keyboard, which would otherwise cover the search results.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // Null stands for today, so that the selection follows the date past midnight.
   const [earlierDate, setEarlierDate] = useState<CalendarDate | null>(null);
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -59,15 +62,19 @@ export function UsageChecklist({ onClose }: { onClose(): void }): ReactNode {
       <ListScreen
         topBar={<TopBar title={t('items.logSeveral')} onBack={onClose} />}
         hero={
-          <DaySelector
-            date={date}
-            onSelect={(nextDate) => setEarlierDate(nextDate === today ? null : nextDate)}
-          />
+          !isKeyboardVisible && (
+            <DaySelector
+              date={date}
+              onSelect={(nextDate) => setEarlierDate(nextDate === today ? null : nextDate)}
+            />
+          )
         }
         panelHeader={
-          <AppText variant="caption" color="onSurfaceMuted" style={styles.hint}>
-            {t('logSeveral.hint')}
-          </AppText>
+          !isKeyboardVisible && (
+            <AppText variant="caption" color="onSurfaceMuted" style={styles.hint}>
+              {t('logSeveral.hint')}
+            </AppText>
+          )
         }
         pinnedBar={<ItemFilterBar filter={filter} categories={categories} onChange={setFilter} />}
         rows={rows}
@@ -115,4 +122,4 @@ export function UsageChecklist({ onClose }: { onClose(): void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ hint: { paddingTop: spacing.md, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ hint: { paddingTop: spacing.md } });

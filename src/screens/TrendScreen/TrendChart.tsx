@@ -133,6 +133,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    marginBottom: spacing.xs,
   },
   stackedReadout: { flexDirection: 'column', alignItems: 'flex-start' },
   cursor: { position: 'absolute', width: 1, backgroundColor: colors.onSurfaceMuted },

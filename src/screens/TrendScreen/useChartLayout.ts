@@ -11,7 +11,7 @@ import { typography } from '@/themes/typography';
 
 import { createDateAxis, type CostAxis } from './chartAxes';
 
-const PLOT_HEIGHT = 224;
+const PLOT_HEIGHT_RATIO = 0.65;
 /** Room for the dot on the line's end. */
 const PLOT_INSET = 8;
 /** Larger axis labels would leave no room for the plot. The readout above it scales fully. */
@@ -62,19 +62,21 @@ export function useChartLayout(
     const costLabelWidth = longestLength * fontSize * CHARACTER_WIDTH + spacing.md;
     const areCostLabelsInside = costLabelWidth > width * MAX_COST_LABEL_WIDTH_RATIO;
 
+    const plotHeight = Math.round(width * PLOT_HEIGHT_RATIO);
     const plot = {
       left: areCostLabelsInside ? PLOT_INSET : costLabelWidth,
       right: width - PLOT_INSET,
       top: labelHeight,
-      bottom: labelHeight + PLOT_HEIGHT,
+      bottom: labelHeight + plotHeight,
     };
     const xScale = scaleLinear(
       [trend.first.dayIndex, trend.last.dayIndex],
       [plot.left, plot.right],
     );
-    const getY = (cost: number): number => plot.bottom - costAxis.getPosition(cost) * PLOT_HEIGHT;
+    const getY = (cost: number): number => plot.bottom - costAxis.getPosition(cost) * plotHeight;
     const dateLabelWidth = fontSize * DATE_LABEL_WIDTH;
     const maxTickCount = Math.max(1, Math.floor((plot.right - plot.left) / dateLabelWidth));
+    const lastLabelX = width + spacing.gutter - dateLabelWidth / 2;
     const { ticks, dateStyle } = createDateAxis(trend, maxTickCount);
 
     return {
@@ -88,7 +90,7 @@ export function useChartLayout(
       areCostLabelsInside,
       dateLabels: ticks.map(({ date, dayIndex }) => ({
         text: formatDate(date, dateStyle),
-        position: xScale(dayIndex),
+        position: Math.min(xScale(dayIndex), lastLabelX),
       })),
       dateLabelWidth,
       labelHeight,
