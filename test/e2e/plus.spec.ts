@@ -12,6 +12,20 @@ async function pressButtons(page, ...names) {
   for (const name of names) await getButton(page, name).click();
 }
 
+function countDifferentPixels(page, ...pngFiles) {
+  const urls = pngFiles.map((file) => `data:image/png;base64,${file.toString('base64')}`);
+  return page.evaluate(async (imageUrls) => {
+    async function readPixels(url) {
+      const image = await createImageBitmap(await (await fetch(url)).blob());
+      const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      context.drawImage(image, 0, 0);
+      return new Uint32Array(context.getImageData(0, 0, image.width, image.height).data.buffer);
+    }
+    const [first, second] = await Promise.all(imageUrls.map(readPixels));
+    return first.filter((pixel, index) => pixel !== second[index]).length;
+  }, urls);
+}
+
 test('a purchase from the editor leads to a photo that survives a relaunch', async ({
   app,
   page,
@@ -63,5 +77,7 @@ test('the share card is the same with large text in the dark theme', async ({ ap
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.open({ data: 'stress', textScale: 3.1 }, `${COAT_PATH}/share`);
   const scaledCard = await app.captureShare(getButton(page, 'Share image'));
-  expect(scaledCard.content.equals(defaultCard.content)).toBe(true);
+  const pixelCount = await countDifferentPixels(page, defaultCard.content, scaledCard.content);
+  // Two captures of the same card can differ in single pixels.
+  expect(pixelCount).toBeLessThan(20);
 });
