@@ -32,7 +32,7 @@ export function ItemAvatar({
         <Image
           source={{ uri: photoUri }}
           recyclingKey={photoUri}
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       )}
