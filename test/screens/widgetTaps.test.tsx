@@ -41,7 +41,7 @@ it('opens the spend on the Items tab from the month widget', async () => {
   const records = [coat, buildAllowance()];
   const app = await renderWithWidget({ records, initialUrl: 'wellworn://settings/privacy' });
   await app.openUrl(getDrawnContent(app, 'MonthWidget').url);
-  expect(await screen.findByText('Spent in January')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Spent in January/ })).toBeOnTheScreen();
 });
 
 it('opens the paywall from a locked widget', async () => {

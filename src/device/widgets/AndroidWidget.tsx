@@ -5,12 +5,11 @@ import {
   TextWidget,
   type FlexWidgetStyle,
   type HexColor,
-  type TextWidgetStyle,
   type WidgetInfo,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 
-import { estimateTextWidth } from '@/components/useFittedWidth';
+import { fitWidgetFontSize } from '@/components/fitWidgetFontSize';
 import type { WidgetContent } from '@/services/widgets';
 import {
   widgetSizes,
@@ -38,7 +37,7 @@ function AndroidWidget({ content, colorScheme, size }: AndroidWidgetProps): JSX.
     MIN_SCALE,
     Math.min(1, Math.min(size.width, size.height) / widgetSizes.side),
   );
-  const padding = widgetSizes.padding * scale;
+  const textWidth = Math.max(widgetSizes.side, size.width / scale) - 2 * widgetSizes.padding;
   const meterWidth = widgetSizes.meterWidth * scale;
   const barStyle = { height: widgetSizes.meterHeight, borderRadius: widgetSizes.meterHeight / 2 };
 
@@ -54,25 +53,20 @@ function AndroidWidget({ content, colorScheme, size }: AndroidWidgetProps): JSX.
     };
   }
 
-  function getTextStyle(variant: WidgetTextVariant, color: HexColor): TextWidgetStyle {
-    const { fontFamily, fontSize } = widgetTypography[variant];
-    return { fontFamily, fontSize: fontSize * scale, color };
-  }
-
-  function getFigureStyle(text: string): TextWidgetStyle {
-    const fittedFontSize = (size.width - 2 * padding) / estimateTextWidth(text);
-    const fontSize = Math.min(widgetTypography.figure.fontSize * scale, fittedFontSize);
-    return { ...getTextStyle('figure', colors.text), fontSize: Math.max(1, fontSize) };
-  }
-
-  function renderText(text: string, style: TextWidgetStyle, maxLines = 1): JSX.Element {
+  function renderText(
+    text: string,
+    variant: WidgetTextVariant,
+    color: HexColor,
+    lineCount = 1,
+  ): JSX.Element {
+    const fontSize = fitWidgetFontSize(text, variant, textWidth * lineCount) * scale;
     return (
       <TextWidget
         text={text}
-        style={style}
-        maxLines={maxLines}
+        maxLines={lineCount}
         truncate="END"
         allowFontScaling={false}
+        style={{ fontFamily: widgetTypography[variant].fontFamily, fontSize, color }}
       />
     );
   }
@@ -85,18 +79,22 @@ function AndroidWidget({ content, colorScheme, size }: AndroidWidgetProps): JSX.
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        padding,
+        padding: widgetSizes.padding * scale,
         borderRadius: widgetSizes.radius,
         backgroundColor: colors.background,
       }}
     >
       <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}>
         <FlexWidget style={getCircleStyle(colors.iconBackground)}>
-          {renderText(String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[icon])), {
-            fontFamily: ICON_FONT,
-            fontSize: widgetSizes.icon * scale,
-            color: colors.icon,
-          })}
+          <TextWidget
+            text={String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[icon]))}
+            allowFontScaling={false}
+            style={{
+              fontFamily: ICON_FONT,
+              fontSize: widgetSizes.icon * scale,
+              color: colors.icon,
+            }}
+          />
         </FlexWidget>
         <FlexWidget style={{ flex: 1 }} />
         {action && (
@@ -106,12 +104,12 @@ function AndroidWidget({ content, colorScheme, size }: AndroidWidgetProps): JSX.
             accessibilityLabel={action.accessibilityLabel}
             style={getCircleStyle(colors.accentBackground)}
           >
-            {renderText(action.label, getTextStyle('action', colors.accent))}
+            {renderText(action.label, 'action', colors.accent)}
           </FlexWidget>
         )}
         {meter && (
           <FlexWidget style={{ alignItems: 'flex-end', flexGap: 4 }}>
-            {renderText(meter.label, getTextStyle('caption', colors.caption))}
+            {renderText(meter.label, 'caption', colors.caption)}
             <FlexWidget
               style={{ ...barStyle, width: meterWidth, backgroundColor: colors.accentBackground }}
             >
@@ -127,9 +125,9 @@ function AndroidWidget({ content, colorScheme, size }: AndroidWidgetProps): JSX.
         )}
       </FlexWidget>
       <FlexWidget style={{ flex: 1 }} />
-      {renderText(title, getTextStyle('title', colors.text), figure ? 1 : 2)}
-      {figure && renderText(figure, getFigureStyle(figure))}
-      {renderText(caption, getTextStyle('caption', colors.caption))}
+      {renderText(title, 'title', colors.text, figure ? 1 : 2)}
+      {figure && renderText(figure, 'figure', colors.text)}
+      {renderText(caption, 'caption', colors.caption)}
     </FlexWidget>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, useWindowDimensions, View } from 'react-native';
 
+import { fitWidgetFontSize } from '@/components/fitWidgetFontSize';
 import { Touchable } from '@/components/Touchable';
-import { estimateTextWidth } from '@/components/useFittedWidth';
 import type { WidgetContent } from '@/services/widgets';
 import { createStyles, useTheme } from '@/themes/ThemeContext';
 import { radii, spacing } from '@/themes/tokens';
@@ -21,13 +21,13 @@ interface WidgetTextProps {
 
 /** Like the widget's own text, it does not follow the user's text size. */
 function WidgetText({ text, variant, color, lineCount = 1 }: WidgetTextProps): ReactNode {
-  const { fontFamily, fontSize } = widgetTypography[variant];
-  const maxFontSize = variant === 'figure' ? TEXT_WIDTH / estimateTextWidth(text) : fontSize;
+  const { fontFamily } = widgetTypography[variant];
+  const fontSize = fitWidgetFontSize(text, variant, TEXT_WIDTH * lineCount);
   return (
     <Text
       allowFontScaling={false}
       numberOfLines={lineCount}
-      style={{ fontFamily, fontSize: Math.min(fontSize, maxFontSize), color }}
+      style={{ fontFamily, fontSize, color }}
     >
       {text}
     </Text>
