@@ -2,9 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getUnitCost, getUnitCount, type ItemSummary } from '@/domain/costs';
+import type { ItemSummary } from '@/domain/costs';
 import { isEndStatus, type CalendarDate, type Item } from '@/domain/records';
-import { useFormatters } from '@/i18n/LocaleProvider';
 import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
 import { radii, sizes, spacing } from '@/themes/tokens';
@@ -13,8 +12,11 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ItemAvatar } from './ItemAvatar';
 import { LogUseButton } from './LogUseButton';
+import { RowTitle } from './RowTitle';
 import { StatusBadge } from './StatusBadge';
 import { Touchable } from './Touchable';
+import { useListRowStyles } from './useListRowStyles';
+import { useUnitCostTexts } from './useUnitCostTexts';
 
 // A longer cost moves under the name, where it has the row's whole width.
 const MAX_INLINE_COST_LENGTH = 10;
@@ -38,42 +40,37 @@ export const ItemRow = memo(function ItemRow({
   onLogUse,
 }: ItemRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatUnitCost } = useFormatters();
+  const getUnitCostTexts = useUnitCostTexts();
   const { isCompact, hasLargeText } = useLayout();
+  const rowStyles = useListRowStyles();
   const styles = useStyles();
 
-  const { item, costs, lastUsageDate } = summary;
-  const mode = item.trackingMode;
-  const unitCost = getUnitCost(costs, mode);
-  const costText = unitCost === null ? null : formatUnitCost(unitCost, item.currency);
-  const unitText = costText === null ? t('units.noUses') : t(`units.${mode}.per`);
-  const countText = t(`units.${mode}.count`, { count: getUnitCount(costs, mode) });
+  const { item, lastUsageDate } = summary;
+  const { costText, unitText, countText } = getUnitCostTexts(summary);
   const isUsedToday = lastUsageDate === today;
-  const canLogUse = mode === 'use' && !isEndStatus(item.status);
+  const canLogUse = item.trackingMode === 'use' && !isEndStatus(item.status);
   const isStacked = isCompact || (costText?.length ?? 0) > MAX_INLINE_COST_LENGTH;
 
-  const sentence = [
+  const labelParts = [
     item.name,
-    costText === null ? unitText : `${costText} ${unitText}`,
+    costText === null ? t('units.noUses') : `${costText} ${unitText}`,
     countText,
     t(`status.${item.status}`),
     isUsedToday && t('itemRow.usedToday'),
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.container, rowStyles.divider]}>
       {isSelected && <View style={styles.selection} />}
       <Touchable
-        label={sentence.filter(Boolean).join(', ')}
+        label={labelParts.filter(Boolean).join(', ')}
         onPress={() => onPress(item)}
-        style={styles.main}
+        style={[rowStyles.row, styles.main]}
       >
         {!hasLargeText && <ItemAvatar item={item} photoUri={photoUri} />}
-        <View style={isStacked ? styles.stackedText : styles.inlineText}>
+        <View style={isStacked ? rowStyles.stackedText : rowStyles.inlineText}>
           <View style={styles.description}>
-            <AppText variant="strong" numberOfLines={hasLargeText ? 4 : 2}>
-              {item.name}
-            </AppText>
+            <RowTitle>{item.name}</RowTitle>
             <View style={styles.line}>
               <StatusBadge status={item.status} />
               <AppText variant="caption" color="onSurfaceMuted">
@@ -84,7 +81,7 @@ export const ItemRow = memo(function ItemRow({
           <View style={isStacked ? styles.line : styles.inlineCost}>
             {costText !== null && <AppText variant="amountSmall">{costText}</AppText>}
             <AppText variant="caption" color="onSurfaceMuted" align="right">
-              {unitText}
+              {costText === null ? t('units.noUses') : unitText}
             </AppText>
           </View>
         </View>
@@ -106,13 +103,7 @@ export const ItemRow = memo(function ItemRow({
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.surfaceMuted,
-  },
+  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   selection: {
     position: 'absolute',
     top: 2,
@@ -123,22 +114,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.primary,
   },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.listRow,
-    paddingVertical: 10,
-  },
-  inlineText: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  stackedText: { flex: 1, gap: spacing.xs },
+  main: { flex: 1 },
   description: { flexShrink: 1, gap: 3 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   inlineCost: { alignItems: 'flex-end', maxWidth: 112 },

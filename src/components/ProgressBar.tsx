@@ -8,10 +8,9 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   ratio: number;
-  color?: string;
 }
 
-export function ProgressBar({ label, ratio, color }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, ratio }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   return (
     <View
@@ -23,9 +22,7 @@ export function ProgressBar({ label, ratio, color }: ProgressBarProps): ReactNod
       aria-valuenow={Math.round(ratio * 100)}
       style={styles.track}
     >
-      <View
-        style={[styles.fill, { width: `${ratio * 100}%` }, !!color && { backgroundColor: color }]}
-      />
+      <View style={[styles.fill, { width: `${ratio * 100}%` }]} />
     </View>
   );
 }

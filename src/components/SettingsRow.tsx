@@ -7,6 +7,7 @@ import { sizes, spacing } from '@/themes/tokens';
 
 import { AppText } from './AppText';
 import { Badge } from './Badge';
+import { CheckCircle } from './CheckCircle';
 import { Icon, type IconName } from './Icon';
 import { SplitRow } from './SplitRow';
 import { Toggle } from './Toggle';
@@ -82,13 +83,7 @@ export function SettingsRow({
       {content}
       {role === 'button' && <Icon name="chevron-right" color="onSurfaceMuted" />}
       {role === 'switch' && <Toggle isOn={isChecked === true} />}
-      {(role === 'radio' || role === 'checkbox') && (
-        <Icon
-          name={isChecked ? 'check-circle' : 'circle-outline'}
-          color={isChecked ? 'primary' : 'onSurfaceMuted'}
-          size={22}
-        />
-      )}
+      {(role === 'radio' || role === 'checkbox') && <CheckCircle isChecked={isChecked === true} />}
     </Touchable>
   );
 }

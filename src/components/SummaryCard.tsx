@@ -5,14 +5,8 @@ import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
 import { spacing } from '@/themes/tokens';
 
-import { AppText } from './AppText';
-import { Figure } from './Figure';
 import { NavyCard } from './NavyCard';
-
-export interface Statistic {
-  label: string;
-  value: string;
-}
+import { StatisticBlock, type Statistic } from './StatisticBlock';
 
 export function SummaryCard({ statistics }: { statistics: readonly Statistic[] }): ReactNode {
   const styles = useStyles();
@@ -24,17 +18,12 @@ export function SummaryCard({ statistics }: { statistics: readonly Statistic[] }
       {statistics.map(({ label, value }, index) => (
         <Fragment key={label}>
           {index > 0 && <View style={styles.divider} />}
-          <View
-            accessible
-            role="group"
-            aria-label={`${label}: ${value}`}
+          <StatisticBlock
+            label={label}
+            value={value}
+            isOnNavyCard
             style={[styles.statistic, !isStacked && styles.equalWidth]}
-          >
-            <AppText variant="caption" color="onCardMuted">
-              {label}
-            </AppText>
-            <Figure text={value} variant="amountMedium" color="onCard" />
-          </View>
+          />
         </Fragment>
       ))}
     </NavyCard>

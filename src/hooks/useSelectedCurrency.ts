@@ -11,11 +11,11 @@ interface CurrencySelection {
   onSelect(currency: CurrencyCode): void;
 }
 
-/** The remembered currency tab if it is one of `currenciesInUse`, otherwise the first of them. */
+/** The stored currency tab if it is one of `currenciesInUse`, otherwise the first of them. */
 export function useSelectedCurrency(currenciesInUse: readonly CurrencyCode[]): CurrencySelection {
   const dispatch = useAppDispatch();
   const { defaultCurrency } = useSettings();
-  const remembered = useAppSelector((state) => state.preferences.selectedCurrency);
+  const storedCurrency = useAppSelector((state) => state.preferences.selectedCurrency);
   const currencies = [
     ...currenciesInUse.filter((currency) => currency === defaultCurrency),
     ...currenciesInUse.filter((currency) => currency !== defaultCurrency),
@@ -23,7 +23,9 @@ export function useSelectedCurrency(currenciesInUse: readonly CurrencyCode[]): C
   return {
     currencies,
     selectedCurrency:
-      currencies.find((currency) => currency === remembered) ?? currencies[0] ?? defaultCurrency,
+      currencies.find((currency) => currency === storedCurrency) ??
+      currencies[0] ??
+      defaultCurrency,
     onSelect: (selectedCurrency) => dispatch(preferencesChanged({ selectedCurrency })),
   };
 }

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import type { ItemSummary } from '@/domain/costs';
 import { sortSummaries, type SortOrder } from '@/domain/itemOrder';
@@ -7,6 +6,7 @@ import { useFormatters } from '@/i18n/LocaleProvider';
 import { useAppSelector } from '@/store/hooks';
 import { selectItemsByName } from '@/store/itemSelectors';
 
+import { useFocusSnapshot } from './useFocusSnapshot';
 import { useItemSummaries } from './useItemSummaries';
 import { useToday } from './useToday';
 
@@ -15,29 +15,18 @@ function getSortedIndexes(summaries: readonly ItemSummary[], sortOrder: SortOrde
   return sortSummaries(summaries, sortOrder).flatMap((summary) => indexes.get(summary) ?? []);
 }
 
-/**
- * Current summaries in `sortOrder`. Logging a use does not reorder them until the screen is next
- * focused, so that rows never move under the user's finger.
- */
+/** Current summaries in `sortOrder`. Logging a use reorders them only on the next focus. */
 export function useSortedSummaries(sortOrder: SortOrder): readonly ItemSummary[] {
   const summaries = useItemSummaries();
   const { locale } = useFormatters();
   const items = useAppSelector((state) => selectItemsByName(state, locale));
-  const [focusCount, setFocusCount] = useState(0);
-  useFocusEffect(useCallback(() => setFocusCount((count) => count + 1), []));
-
-  const orderKey = `${sortOrder}/${useToday()}/${focusCount}`;
-  const [order, setOrder] = useState(() => ({
-    orderKey,
-    items,
-    indexes: getSortedIndexes(summaries, sortOrder),
-  }));
-  if (order.orderKey !== orderKey || order.items !== items) {
-    setOrder({ orderKey, items, indexes: getSortedIndexes(summaries, sortOrder) });
-  }
-
+  const today = useToday();
+  const sortedIndexes = useFocusSnapshot(
+    () => getSortedIndexes(summaries, sortOrder),
+    [sortOrder, today, items],
+  );
   return useMemo(
-    () => order.indexes.flatMap((index) => summaries[index] ?? []),
-    [order, summaries],
+    () => sortedIndexes.flatMap((index) => summaries[index] ?? []),
+    [sortedIndexes, summaries],
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +10,7 @@ import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { StateMessage } from '@/components/StateMessage';
 import { toCalendarDate } from '@/domain/dates';
+import { useShareAction } from '@/hooks/useShareAction';
 import { useToday } from '@/hooks/useToday';
 import { useRelativeDate } from '@/i18n/useRelativeDate';
 import { useServices } from '@/services/ServicesContext';
@@ -34,27 +35,19 @@ function SaveBackupButton(): ReactNode {
   const { t } = useTranslation();
   const { shareSheet } = useServices();
   const dispatch = useAppDispatch();
-  const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
-
-  async function saveBackup(): Promise<void> {
-    setStatus('saving');
+  const { startSharing, isSharing, hasFailed } = useShareAction(async () => {
     await waitForPaint();
-    try {
-      await dispatch(shareBackup(shareSheet));
-      setStatus('idle');
-    } catch {
-      setStatus('failed');
-    }
-  }
+    await dispatch(shareBackup(shareSheet));
+  });
 
   return (
     <>
-      {status === 'failed' && <Notice tone="danger" message={t('backup.saveFailed')} />}
+      {hasFailed && <Notice tone="danger" message={t('backup.saveFailed')} />}
       <Button
         label={t('backup.save')}
         icon="tray-arrow-up"
-        isBusy={status === 'saving'}
-        onPress={saveBackup}
+        isBusy={isSharing}
+        onPress={startSharing}
       />
     </>
   );

@@ -16,14 +16,14 @@ import { useRestore } from './useRestore';
 
 export function BackupScreen({ navigation, route }: ScreenProps<'Backup'>): ReactNode {
   const { t } = useTranslation();
-  const { state, chooseFile, confirm, reset } = useRestore();
+  const { state, chooseFile, confirmRestore, resetRestore } = useRestore();
   const startsRestore = route.params?.startsRestore;
 
   useEffect(() => {
     if (startsRestore) void chooseFile();
   }, [startsRestore, chooseFile]);
 
-  const topBar = <TopBar title={t('restore.title')} onClose={reset} />;
+  const topBar = <TopBar title={t('restore.title')} onClose={resetRestore} />;
 
   switch (state.step) {
     case 'idle':
@@ -49,7 +49,7 @@ export function BackupScreen({ navigation, route }: ScreenProps<'Backup'>): Reac
           topBar={topBar}
           backup={state.backup}
           isRestoring={state.isRestoring}
-          onConfirm={(undeletedItemIds) => confirm(state.backup, undeletedItemIds)}
+          onConfirm={(undeletedItemIds) => confirmRestore(state.backup, undeletedItemIds)}
           onChooseFile={chooseFile}
         />
       );

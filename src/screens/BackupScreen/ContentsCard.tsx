@@ -14,7 +14,7 @@ import { useLayout } from '@/themes/LayoutContext';
 
 const COUNT_NAMES = ['itemCount', 'usageCount', 'coolingEntryCount'] as const;
 
-function Count({ label, figure }: { label: string; figure: string }): ReactNode {
+function ContentsCount({ label, figure }: { label: string; figure: string }): ReactNode {
   const { isCompact } = useLayout();
   const labelText = (
     <AppText variant="label" color="onCardMuted">
@@ -48,7 +48,7 @@ export function ContentsCard({ records }: { records: readonly BackupRecord[] }):
     <NavyCard>
       <Columns>
         {COUNT_NAMES.map((name) => (
-          <Count
+          <ContentsCount
             key={name}
             label={t(`backup.contents.${name}`)}
             figure={formatNumber(contents[name])}

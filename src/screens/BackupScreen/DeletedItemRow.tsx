@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { CheckCircle } from '@/components/CheckCircle';
 import { ItemAvatar } from '@/components/ItemAvatar';
 import { Touchable } from '@/components/Touchable';
+import { useListRowStyles } from '@/components/useListRowStyles';
 import type { Item } from '@/domain/records';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useLayout } from '@/themes/LayoutContext';
-import { sizes, spacing } from '@/themes/tokens';
+import { spacing } from '@/themes/tokens';
 
 interface DeletedItemRowProps {
   item: Item;
@@ -19,6 +20,7 @@ interface DeletedItemRowProps {
 export function DeletedItemRow({ item, isSelected, onPress }: DeletedItemRowProps): ReactNode {
   const { formatAmount, formatDate } = useFormatters();
   const { hasLargeText } = useLayout();
+  const rowStyles = useListRowStyles();
   const details = [formatAmount(item.price, item.currency), formatDate(item.purchaseDate)];
   return (
     <Touchable
@@ -26,7 +28,7 @@ export function DeletedItemRow({ item, isSelected, onPress }: DeletedItemRowProp
       role="checkbox"
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.row}
+      style={[rowStyles.row, styles.row]}
     >
       {!hasLargeText && <ItemAvatar item={item} />}
       <View style={styles.text}>
@@ -35,22 +37,12 @@ export function DeletedItemRow({ item, isSelected, onPress }: DeletedItemRowProp
           {details.join(' · ')}
         </AppText>
       </View>
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        color={isSelected ? 'primary' : 'onSurfaceMuted'}
-        size={26}
-      />
+      <CheckCircle isChecked={isSelected} size={26} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.listRow,
-    paddingVertical: spacing.sm,
-  },
+  row: { paddingVertical: spacing.sm },
   text: { flex: 1 },
 });

@@ -50,7 +50,8 @@ export function RestorePreview({
 
   function toggleItem(itemId: string): void {
     const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(itemId)) nextIds.add(itemId);
+    if (selectedIds.has(itemId)) nextIds.delete(itemId);
+    else nextIds.add(itemId);
     setSelectedIds(nextIds);
   }
 

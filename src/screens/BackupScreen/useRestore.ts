@@ -27,8 +27,8 @@ export type RestoreState =
 interface Restore {
   state: RestoreState;
   chooseFile(): Promise<void>;
-  confirm(backup: Backup, undeletedItemIds: ReadonlySet<string>): Promise<void>;
-  reset(): void;
+  confirmRestore(backup: Backup, undeletedItemIds: ReadonlySet<string>): Promise<void>;
+  resetRestore(): void;
 }
 
 async function readBackupFile(file: PickedFile): Promise<RestoreState> {
@@ -41,17 +41,17 @@ async function readBackupFile(file: PickedFile): Promise<RestoreState> {
     : { step: 'refused', error, fileName: file.name };
 }
 
-/** The steps from choosing a file to merging it. Only `confirm` changes any record. */
+/** The steps from choosing a file to merging it. Only `confirmRestore` changes any record. */
 export function useRestore(): Restore {
   const { fileStorage } = useServices();
   const dispatch = useAppDispatch();
   const [state, setState] = useState<RestoreState>({ step: 'idle' });
   // The system rejects a second picker while one is open.
-  const isChoosing = useRef(false);
+  const isPicking = useRef(false);
 
   const chooseFile = useCallback(async () => {
-    if (isChoosing.current) return;
-    isChoosing.current = true;
+    if (isPicking.current) return;
+    isPicking.current = true;
     try {
       const file = await fileStorage.pickFile();
       if (!file) return;
@@ -61,16 +61,19 @@ export function useRestore(): Restore {
     } catch {
       setState({ step: 'refused', error: { code: 'unreadable' } });
     } finally {
-      isChoosing.current = false;
+      isPicking.current = false;
     }
   }, [fileStorage]);
 
-  async function confirm(backup: Backup, undeletedItemIds: ReadonlySet<string>): Promise<void> {
+  async function confirmRestore(
+    backup: Backup,
+    undeletedItemIds: ReadonlySet<string>,
+  ): Promise<void> {
     setState({ step: 'preview', backup, isRestoring: true });
     await waitForPaint();
     setState({ step: 'restored', counts: dispatch(restoreBackup(backup, undeletedItemIds)) });
     playSuccessHaptic();
   }
 
-  return { state, chooseFile, confirm, reset: () => setState({ step: 'idle' }) };
+  return { state, chooseFile, confirmRestore, resetRestore: () => setState({ step: 'idle' }) };
 }

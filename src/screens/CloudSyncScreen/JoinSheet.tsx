@@ -29,15 +29,19 @@ function JoinForm({ engine, onClose }: JoinSheetProps): ReactNode {
   const isSyncEnabled = useAppSelector(selectIsSyncEnabled);
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
-  const [leftBehindCount, setLeftBehindCount] = useState(0);
+  const [otherDeviceCount, setOtherDeviceCount] = useState(0);
   const code = parseCode(text);
 
   function showError(error: Error): void {
-    const count = Math.max(Math.ceil(getRetryAfterMs(error) / MINUTE_MS), 1);
-    setLeftBehindCount(0);
-    if (isNotFoundError(error)) setErrorMessage(t('sync.join.unknown'));
-    else if (isRateLimitError(error)) setErrorMessage(t('sync.join.rateLimited', { count }));
-    else setErrorMessage(t('sync.connectionError'));
+    const minuteCount = Math.max(Math.ceil(getRetryAfterMs(error) / MINUTE_MS), 1);
+    setOtherDeviceCount(0);
+    if (isNotFoundError(error)) {
+      setErrorMessage(t('sync.join.unknown'));
+    } else if (isRateLimitError(error)) {
+      setErrorMessage(t('sync.join.rateLimited', { count: minuteCount }));
+    } else {
+      setErrorMessage(t('sync.connectionError'));
+    }
   }
 
   const join = useMutation({
@@ -64,7 +68,7 @@ function JoinForm({ engine, onClose }: JoinSheetProps): ReactNode {
     setErrorMessage(code ? undefined : t('sync.join.malformed'));
     if (!code || isBusy) return;
     deviceCheck.mutate(undefined, {
-      onSuccess: (count) => (count > 0 ? setLeftBehindCount(count) : joinGroup()),
+      onSuccess: (count) => (count > 0 ? setOtherDeviceCount(count) : joinGroup()),
     });
   }
 
@@ -73,14 +77,14 @@ function JoinForm({ engine, onClose }: JoinSheetProps): ReactNode {
     setErrorMessage(undefined);
   }
 
-  if (leftBehindCount > 0) {
+  if (otherDeviceCount > 0) {
     return (
       <Confirmation
-        message={t('sync.join.leaveBehind', { count: leftBehindCount })}
+        message={t('sync.join.leaveBehind', { count: otherDeviceCount })}
         confirmLabel={t('sync.join.confirm')}
         isBusy={isBusy}
         onConfirm={joinGroup}
-        onCancel={() => setLeftBehindCount(0)}
+        onCancel={() => setOtherDeviceCount(0)}
       />
     );
   }

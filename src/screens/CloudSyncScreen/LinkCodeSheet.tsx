@@ -15,7 +15,7 @@ import { spacing } from '@/themes/tokens';
 
 import { CodeCard } from './CodeCard';
 import { useDevices, type Membership } from './useDevices';
-import { useSecondsLeft } from './useSecondsLeft';
+import { useRemainingSeconds } from './useRemainingSeconds';
 
 /** The events socket reports records only, so a join is found by polling. */
 const DEVICE_POLL_INTERVAL_MS = 3_000;
@@ -44,9 +44,9 @@ function LinkCode({ membership }: { membership: Membership }): ReactNode {
     gcTime: 0,
     retry: false,
   });
-  const secondsLeft = useSecondsLeft(dataUpdatedAt, LINK_CODE_LIFETIME_MS);
+  const remainingSeconds = useRemainingSeconds(dataUpdatedAt, LINK_CODE_LIFETIME_MS);
 
-  if (!isFetching && (isError || secondsLeft === 0)) {
+  if (!isFetching && (isError || remainingSeconds === 0)) {
     return (
       <>
         <Notice
@@ -69,7 +69,7 @@ function LinkCode({ membership }: { membership: Membership }): ReactNode {
         <AppText variant="caption" color="onSurfaceMuted" style={styles.countdownText}>
           {isFetching
             ? t('sync.code.loading')
-            : t('sync.link.countdown', { time: formatCountdown(secondsLeft) })}
+            : t('sync.link.countdown', { time: formatCountdown(remainingSeconds) })}
         </AppText>
       </View>
     </>

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { usePanelContentWidth } from '@/components/usePanelContentWidth';
 import type { ItemSummary } from '@/domain/costs';
 import type { Item } from '@/domain/records';
 import { useLayout, useTypeStyle } from '@/themes/LayoutContext';
-import { sizes, spacing } from '@/themes/tokens';
 
 import { CELL_PADDING } from './CellValue';
 import { ComparisonList } from './ComparisonList';
@@ -22,11 +21,10 @@ interface ComparisonProps {
 /** The figures as a table where its columns fit, otherwise as a list. */
 export function Comparison({ compared, onRemove }: ComparisonProps): ReactNode {
   const rows = useComparisonRows(compared);
-  const { width } = useWindowDimensions();
+  const tableWidth = usePanelContentWidth();
   const { hasLargeText } = useLayout();
   const { renderedFontSize } = useTypeStyle('label');
 
-  const tableWidth = Math.min(width, sizes.readableWidth) - 2 * spacing.gutter;
   const columnWidth = (tableWidth - LABEL_COLUMN_WIDTH) / compared.length;
   const textLengths = rows.flatMap(({ cells }) => cells.map(({ text }) => text?.length ?? 0));
   const cellWidth = Math.max(...textLengths) * renderedFontSize * CHARACTER_WIDTH + CELL_PADDING;

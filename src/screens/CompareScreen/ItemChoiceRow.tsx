@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ItemAvatar } from '@/components/ItemAvatar';
+import { RowTitle } from '@/components/RowTitle';
 import { Touchable } from '@/components/Touchable';
 import type { Item } from '@/domain/records';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
@@ -32,9 +33,7 @@ export function ItemChoiceRow({ item, action, onPress }: ItemChoiceRowProps): Re
     >
       {!hasLargeText && <ItemAvatar item={item} photoUri={getPhotoUri(item)} />}
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={hasLargeText ? 4 : 2}>
-          {item.name}
-        </AppText>
+        <RowTitle>{item.name}</RowTitle>
         <AppText variant="caption" color="onSurfaceMuted">
           {details.filter(Boolean).join(' · ')}
         </AppText>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useUnitCostTexts } from '@/components/useUnitCostTexts';
 import { findLowestUnitCosts } from '@/domain/comparison';
-import { getUnitCost, type ItemSummary } from '@/domain/costs';
+import type { ItemSummary } from '@/domain/costs';
 import { TRACKING_MODES, type Item, type TrackingMode } from '@/domain/records';
 import { useFormatters } from '@/i18n/LocaleProvider';
 
@@ -21,7 +22,8 @@ export interface ComparisonRow {
 
 export function useComparisonRows(compared: readonly ItemSummary[]): ComparisonRow[] {
   const { t } = useTranslation();
-  const { formatAmount, formatNumber, formatUnitCost } = useFormatters();
+  const { formatAmount, formatNumber } = useFormatters();
+  const getUnitCostTexts = useUnitCostTexts();
 
   function describeCell({ item, text, isLowest }: ComparisonCell): string {
     const description = `${item.name} ${text ?? t('units.noUses')}`;
@@ -42,11 +44,11 @@ export function useComparisonRows(compared: readonly ItemSummary[]): ComparisonR
   }
 
   function buildUnitCostRow(mode: TrackingMode): ComparisonRow {
-    const getText = ({ item, costs }: ItemSummary): string | null => {
-      const unitCost = getUnitCost(costs, mode);
-      return unitCost === null ? null : formatUnitCost(unitCost, item.currency);
-    };
-    return buildRow(t(`units.${mode}.mode`), getText, findLowestUnitCosts(compared, mode));
+    return buildRow(
+      t(`units.${mode}.mode`),
+      (summary) => getUnitCostTexts(summary, mode).costText,
+      findLowestUnitCosts(compared, mode),
+    );
   }
 
   return [

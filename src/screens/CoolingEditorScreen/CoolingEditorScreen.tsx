@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { PriceHeroField } from '@/components/form/PriceHeroField';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -11,14 +10,13 @@ import { playSuccessHaptic } from '@/components/haptics';
 import { MissingRecordScreen } from '@/components/screen/MissingRecordScreen';
 import { Screen } from '@/components/screen/Screen';
 import { TopBar } from '@/components/screen/TopBar';
-import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { pickChangedFields } from '@/domain/recordChanges';
-import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useReminderActions } from '@/hooks/useReminderActions';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/routes';
+import { DeleteButton } from '@/screens/ItemEditorScreen/DeleteButton';
 import { selectCoolingEntry } from '@/store/coolingSelectors';
 import { addCoolingEntry } from '@/store/coolingThunks';
 import { useAppStore } from '@/store/hooks';
@@ -43,7 +41,6 @@ export function CoolingEditorScreen({
   const { enableReminders } = useReminderActions();
   const today = useToday();
   const store = useAppStore();
-  const deleteWithUndo = useDeleteWithUndo();
 
   const { entryId = '', ...prefill } = route.params ?? {};
   // Read once: the user's changes are the differences from this version.
@@ -53,11 +50,11 @@ export function CoolingEditorScreen({
   );
   const context = { entry, locale, today };
 
-  const [deletion, setDeletion] = useState<'none' | 'confirming' | 'done'>('none');
+  const [isDeleted, setIsDeleted] = useState(false);
   // In an effect, so that the discard guard is off by the time the screen is removed.
   useEffect(() => {
-    if (deletion === 'done') navigation.popTo('Tabs', { screen: 'CoolingOff' });
-  }, [deletion, navigation]);
+    if (isDeleted) navigation.popTo('Tabs', { screen: 'CoolingOff' });
+  }, [isDeleted, navigation]);
 
   async function saveEntry(values: EntryFormValues): Promise<void> {
     const fields = toEntryFields(values, context);
@@ -94,27 +91,14 @@ export function CoolingEditorScreen({
       >
         <EntryFormFields context={context} />
         {entry && (
-          <Button
+          <DeleteButton
+            record={entry}
             label={t('cooling.editor.delete')}
-            icon="trash-can-outline"
-            variant="danger"
-            onPress={() => setDeletion('confirming')}
+            confirmationMessage={t('cooling.editor.deleteMessage')}
+            onDeleted={() => setIsDeleted(true)}
           />
         )}
-        {entry && deletion === 'confirming' && (
-          <ConfirmSheet
-            title={t('editor.deleteTitle', { name: entry.name })}
-            message={t('cooling.editor.deleteMessage')}
-            confirmLabel={t('common.delete')}
-            isDestructive
-            onConfirm={() => {
-              deleteWithUndo(entry, t('editor.deleted', { name: entry.name }));
-              setDeletion('done');
-            }}
-            onCancel={() => setDeletion('none')}
-          />
-        )}
-        <DiscardGuard isEnabled={deletion !== 'done'} />
+        <DiscardGuard isEnabled={!isDeleted} />
       </Screen>
     </Formik>
   );

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Figure } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
+import { RowTitle } from '@/components/RowTitle';
 import { TONE_COLORS } from '@/components/tones';
 import { Touchable } from '@/components/Touchable';
+import { useListRowStyles } from '@/components/useListRowStyles';
 import {
   calculateWaitProgress,
   getDecisionDate,
@@ -16,8 +18,8 @@ import {
 import type { CalendarDate, CoolingEntry } from '@/domain/records';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useLayout } from '@/themes/LayoutContext';
-import { createStyles, useTheme } from '@/themes/ThemeContext';
-import { radii, sizes, spacing } from '@/themes/tokens';
+import { useTheme } from '@/themes/ThemeContext';
+import { radii, sizes } from '@/themes/tokens';
 
 import { CountdownRing } from './CountdownRing';
 
@@ -30,7 +32,6 @@ const DECISION_ICONS = {
 } as const;
 
 function DecisionIcon({ decision }: { decision: Decision }): ReactNode {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { name, tone } = DECISION_ICONS[decision];
   const { background, foreground } = TONE_COLORS[tone];
@@ -52,7 +53,7 @@ export function EntryRow({ entry, today, onPress }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
   const { hasLargeText } = useLayout();
-  const styles = useStyles();
+  const rowStyles = useListRowStyles();
 
   const decision = isDecision(entry.state) ? entry.state : null;
   const progress = calculateWaitProgress(entry, today);
@@ -63,14 +64,16 @@ export function EntryRow({ entry, today, onPress }: EntryRowProps): ReactNode {
   const isStacked = hasLargeText || price.length > MAX_INLINE_PRICE_LENGTH;
 
   return (
-    <Touchable label={`${entry.name}, ${price}, ${status}`} onPress={onPress} style={styles.row}>
+    <Touchable
+      label={`${entry.name}, ${price}, ${status}`}
+      onPress={onPress}
+      style={[rowStyles.row, rowStyles.divider]}
+    >
       {!hasLargeText &&
         (decision ? <DecisionIcon decision={decision} /> : <CountdownRing progress={progress} />)}
-      <View style={isStacked ? styles.stackedText : styles.inlineText}>
+      <View style={isStacked ? rowStyles.stackedText : rowStyles.inlineText}>
         <View style={styles.description}>
-          <AppText variant="strong" numberOfLines={hasLargeText ? 4 : 2}>
-            {entry.name}
-          </AppText>
+          <RowTitle>{entry.name}</RowTitle>
           <AppText variant="caption" color="onSurfaceMuted">
             {status}
           </AppText>
@@ -87,16 +90,7 @@ export function EntryRow({ entry, today, onPress }: EntryRowProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.listRow,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.surfaceMuted,
-  },
+const styles = StyleSheet.create({
   iconCircle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -104,14 +98,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
-  inlineText: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  stackedText: { flex: 1, gap: spacing.xs },
   description: { flexShrink: 1, gap: 2 },
   price: { flexShrink: 0 },
-}));
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -9,6 +9,7 @@ import { TopBar } from '@/components/screen/TopBar';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { StateMessage } from '@/components/StateMessage';
+import { useShareAction } from '@/hooks/useShareAction';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/routes';
@@ -24,18 +25,10 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
   const dispatch = useAppDispatch();
   const today = useToday();
   const itemCount = useAppSelector(selectItems).length;
-  const [shareStatus, setShareStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
-
-  async function shareCsv(): Promise<void> {
-    setShareStatus('sharing');
-    try {
-      const content = dispatch(exportItemsCsv(locale, today));
-      await shareSheet.shareFile({ name: `wellworn-${today}.csv`, mimeType: 'text/csv', content });
-      setShareStatus('idle');
-    } catch {
-      setShareStatus('failed');
-    }
-  }
+  const { startSharing, isSharing, hasFailed } = useShareAction(async () => {
+    const content = dispatch(exportItemsCsv(locale, today));
+    await shareSheet.shareFile({ name: `wellworn-${today}.csv`, mimeType: 'text/csv', content });
+  });
 
   const topBar = <TopBar title={t('export.title')} onBack={navigation.goBack} />;
   if (itemCount === 0) {
@@ -68,12 +61,12 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactNode {
       }
       footer={
         <>
-          {shareStatus === 'failed' && <Notice tone="danger" message={t('export.failed')} />}
+          {hasFailed && <Notice tone="danger" message={t('export.failed')} />}
           <Button
             label={t('export.submit')}
             icon="tray-arrow-up"
-            isBusy={shareStatus === 'sharing'}
-            onPress={() => void shareCsv()}
+            isBusy={isSharing}
+            onPress={startSharing}
           />
         </>
       }

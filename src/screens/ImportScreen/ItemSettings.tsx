@@ -20,13 +20,13 @@ export function ItemSettings({ options, onChange }: ItemSettingsProps): ReactNod
   const [openSheet, setOpenSheet] = useState<'trackingMode' | 'currency' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const trackingMode = getTrackingMode(options);
-  const asksMode = !options.roles.includes('trackingMode');
-  if (!asksMode && options.roles.includes('currency')) return null;
+  const isModeEditable = !options.roles.includes('trackingMode');
+  if (!isModeEditable && options.roles.includes('currency')) return null;
 
   return (
     <>
       <SettingsGroup>
-        {asksMode && (
+        {isModeEditable && (
           <SettingsRow
             label={t('units.modeLabel')}
             value={t(`units.${trackingMode}.mode`)}

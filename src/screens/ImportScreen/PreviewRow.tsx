@@ -1,20 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { ItemAvatar } from '@/components/ItemAvatar';
 import { SplitRow } from '@/components/SplitRow';
-import { getUnitCost } from '@/domain/costs';
+import { useListRowStyles } from '@/components/useListRowStyles';
+import { useUnitCostTexts } from '@/components/useUnitCostTexts';
 import { toLocalInstant } from '@/domain/dates';
 import type { CalendarDate } from '@/domain/records';
 import { previewRow } from '@/formats/csv/buildRecords';
 import { isAcceptedRow, type ImportRow } from '@/formats/csv/importTypes';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useLayout } from '@/themes/LayoutContext';
-import { createStyles } from '@/themes/ThemeContext';
-import { sizes, spacing } from '@/themes/tokens';
 
 const FLAG_TONES = { duplicate: 'neutral', pending: 'warning', rejected: 'danger' } as const;
 
@@ -33,9 +32,10 @@ export const PreviewRow = memo(function PreviewRow({
   today,
 }: PreviewRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatDate, formatUnitCost } = useFormatters();
+  const { formatAmount, formatDate } = useFormatters();
+  const getUnitCostTexts = useUnitCostTexts();
   const { hasLargeText } = useLayout();
-  const styles = useStyles();
+  const rowStyles = useListRowStyles();
 
   const { itemFields, values } = row;
   const preview = isAcceptedRow(row) ? previewRow(row, toLocalInstant(today)) : null;
@@ -48,10 +48,9 @@ export const PreviewRow = memo(function PreviewRow({
     preview && preview.item.status !== 'active' && t(`status.${preview.item.status}`),
   ].filter(Boolean);
 
-  const unitCost = preview && getUnitCost(preview.costs, preview.item.trackingMode);
-  const costText = unitCost && formatUnitCost(unitCost, currency);
-  const unitText =
-    preview && (unitCost ? t(`units.${preview.item.trackingMode}.per`) : t('units.noUses'));
+  const unitCostTexts = preview && getUnitCostTexts(preview);
+  const costText = unitCostTexts?.costText;
+  const unitText = costText === null ? t('units.noUses') : unitCostTexts?.unitText;
   const flagText = flag && t(`import.row.${flag}`);
   const outcome = flagText ?? [costText, unitText].filter(Boolean).join(' ');
 
@@ -60,7 +59,7 @@ export const PreviewRow = memo(function PreviewRow({
       accessible
       role="group"
       aria-label={[name, outcome, ...details].join(', ')}
-      style={styles.row}
+      style={[rowStyles.row, rowStyles.divider]}
     >
       {!hasLargeText && (
         <ItemAvatar item={preview?.item ?? { category: values.category, icon: null }} />
@@ -95,18 +94,9 @@ export const PreviewRow = memo(function PreviewRow({
   );
 });
 
-const useStyles = createStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.listRow,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.surfaceMuted,
-  },
+const styles = StyleSheet.create({
   text: { flex: 1 },
   description: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 3 },
   cost: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
   amount: { maxWidth: '100%' },
-}));
+});

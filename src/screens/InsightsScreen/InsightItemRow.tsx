@@ -8,8 +8,10 @@ import { Button } from '@/components/Button';
 import { playSuccessHaptic } from '@/components/haptics';
 import { ItemAvatar } from '@/components/ItemAvatar';
 import { LogUseButton } from '@/components/LogUseButton';
+import { RowTitle } from '@/components/RowTitle';
 import { showToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
+import { useListRowStyles } from '@/components/useListRowStyles';
 import type { ItemSummary } from '@/domain/costs';
 import { calculateGoalProgress } from '@/domain/goals';
 import { getUnusedSinceDate } from '@/domain/insights';
@@ -23,7 +25,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { markItemIdle } from '@/store/idleThunks';
 import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
-import { radii, sizes, spacing } from '@/themes/tokens';
+import { radii, spacing } from '@/themes/tokens';
 
 import type { ItemListName } from './useItemLists';
 
@@ -61,6 +63,7 @@ export function InsightItemRow({ itemId, listName }: InsightItemRowProps): React
   const { t } = useTranslation();
   const { formatDate, formatPercent } = useFormatters();
   const { isCompact, hasLargeText } = useLayout();
+  const rowStyles = useListRowStyles();
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
@@ -85,17 +88,15 @@ export function InsightItemRow({ itemId, listName }: InsightItemRowProps): React
   const description = describeItem(summary);
   const isStacked = isCompact && listName === 'unused';
   return (
-    <View style={[styles.row, isStacked && styles.stackedRow]}>
+    <View style={[styles.container, rowStyles.divider, isStacked && styles.stackedContainer]}>
       <Touchable
         label={`${item.name}, ${description}`}
         onPress={() => navigation.navigate('ItemDetail', { itemId })}
-        style={[styles.main, !isStacked && styles.flexible]}
+        style={[rowStyles.row, !isStacked && styles.flexible]}
       >
         {!hasLargeText && <ItemAvatar item={item} photoUri={getPhotoUri(item)} />}
-        <View style={styles.text}>
-          <AppText variant="strong" numberOfLines={hasLargeText ? 4 : 2}>
-            {item.name}
-          </AppText>
+        <View style={rowStyles.text}>
+          <RowTitle>{item.name}</RowTitle>
           <AppText variant="caption" color="onSurfaceMuted">
             {description}
           </AppText>
@@ -121,23 +122,9 @@ export function InsightItemRow({ itemId, listName }: InsightItemRowProps): React
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.surfaceMuted,
-  },
-  stackedRow: { flexDirection: 'column', alignItems: 'stretch', paddingBottom: spacing.md },
-  main: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.listRow,
-    paddingVertical: 10,
-  },
+  container: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  stackedContainer: { flexDirection: 'column', alignItems: 'stretch', paddingBottom: spacing.md },
   flexible: { flex: 1 },
-  text: { flex: 1, gap: 2 },
   track: { marginTop: 3, borderRadius: radii.full, backgroundColor: colors.surfaceMuted },
   fill: { height: 4, borderRadius: radii.full, backgroundColor: colors.success },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

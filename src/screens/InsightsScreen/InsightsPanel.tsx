@@ -11,8 +11,8 @@ import { Section } from '@/components/Section';
 import { SummaryCard } from '@/components/SummaryCard';
 import { MIN_COMPARED_COUNT } from '@/domain/comparison';
 import { sumOwnedCostPerDay } from '@/domain/costs';
-import { useHasPlus } from '@/hooks/useEntitlement';
 import { useItemSummaries } from '@/hooks/useItemSummaries';
+import { usePlusBadge } from '@/hooks/usePlusBadge';
 import { useSelectedCurrency } from '@/hooks/useSelectedCurrency';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/LocaleProvider';
@@ -40,7 +40,7 @@ export function InsightsPanel(): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatNumber, formatUnitCost } = useFormatters();
   const navigation = useNavigation();
-  const hasPlus = useHasPlus();
+  const plusBadge = usePlusBadge();
   const today = useToday();
   const currencySelection = useSelectedCurrency(useAppSelector(selectItemCurrencies));
   const currency = currencySelection.selectedCurrency;
@@ -114,7 +114,7 @@ export function InsightsPanel(): ReactNode {
             <Button
               label={t('insights.compare')}
               icon="scale-balance"
-              badge={hasPlus ? undefined : t('common.plus')}
+              badge={plusBadge}
               variant="secondary"
               onPress={() => navigation.navigate('Compare')}
             />

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { AddItemButton } from '@/components/AddItemButton';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeading } from '@/components/screen/TabHeading';
 import { StateMessage } from '@/components/StateMessage';
@@ -13,7 +12,6 @@ import { InsightsPanel } from './InsightsPanel';
 
 export function InsightsScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const hasItems = useAppSelector((state) => selectItems(state).length > 0);
   if (hasItems) return <InsightsPanel />;
   return (
@@ -23,11 +21,7 @@ export function InsightsScreen(): ReactNode {
         title={t('insights.empty.title')}
         message={t('insights.empty.message')}
       >
-        <Button
-          label={t('items.empty.add')}
-          icon="plus"
-          onPress={() => navigation.navigate('ItemEditor')}
-        />
+        <AddItemButton />
       </StateMessage>
     </Screen>
   );

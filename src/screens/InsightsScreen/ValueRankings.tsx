@@ -10,9 +10,9 @@ import { ChipRow } from '@/components/ChipRow';
 import { Figure } from '@/components/Figure';
 import { Section } from '@/components/Section';
 import { Touchable } from '@/components/Touchable';
-import { getUnitCost, getUnitCount, type ItemSummary } from '@/domain/costs';
+import { useUnitCostTexts } from '@/components/useUnitCostTexts';
+import type { ItemSummary } from '@/domain/costs';
 import { rankValueByCategory } from '@/domain/insights';
-import { useFormatters } from '@/i18n/LocaleProvider';
 import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
 import { radii, spacing } from '@/themes/tokens';
@@ -27,20 +27,18 @@ interface ValueCardProps {
   summary: ItemSummary;
 }
 
-function ValueCard({ rank, summary: { item, costs } }: ValueCardProps): ReactNode {
+function ValueCard({ rank, summary }: ValueCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatUnitCost } = useFormatters();
+  const getUnitCostTexts = useUnitCostTexts();
   const { isCompact } = useLayout();
   const styles = useStyles();
   const navigation = useNavigation();
-  const mode = item.trackingMode;
+  const { item } = summary;
   const label = t(`insights.value.${rank}`);
-  const cost = formatUnitCost(getUnitCost(costs, mode) ?? '0', item.currency);
-  const unit = t(`units.${mode}.per`);
-  const count = t(`units.${mode}.count`, { count: getUnitCount(costs, mode) });
+  const { costText, unitText, countText } = getUnitCostTexts(summary);
   return (
     <Touchable
-      label={`${label}: ${item.name}, ${cost} ${unit}, ${count}`}
+      label={`${label}: ${item.name}, ${costText} ${unitText}, ${countText}`}
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
       style={[styles.card, !isCompact && styles.equalWidth]}
     >
@@ -48,9 +46,9 @@ function ValueCard({ rank, summary: { item, costs } }: ValueCardProps): ReactNod
       <AppText variant="strong" numberOfLines={3} style={styles.name}>
         {item.name}
       </AppText>
-      <Figure text={cost} variant="amountMedium" color="onSurface" />
+      <Figure text={costText ?? t('units.noUses')} variant="amountMedium" color="onSurface" />
       <AppText variant="caption" color="onSurfaceMuted">
-        {unit} · {count}
+        {unitText} · {countText}
       </AppText>
     </Touchable>
   );

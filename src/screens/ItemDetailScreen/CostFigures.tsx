@@ -4,50 +4,43 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Figure } from '@/components/Figure';
-import { getUnitCost, getUnitCount, type ItemSummary } from '@/domain/costs';
+import { useUnitCostTexts } from '@/components/useUnitCostTexts';
+import type { ItemSummary } from '@/domain/costs';
 import type { TrackingMode } from '@/domain/records';
-import { useFormatters } from '@/i18n/LocaleProvider';
 import { useLayout } from '@/themes/LayoutContext';
 import { spacing } from '@/themes/tokens';
 
+const HEADLINE_VARIANTS = { cost: 'amountLarge', noUses: 'title' } as const;
+const ALTERNATE_VARIANTS = { cost: 'amountMedium', noUses: 'amountSmall' } as const;
+
 /** The tracking mode's figure as the headline, with the other one beside it. */
-export function CostFigures({ summary: { item, costs } }: { summary: ItemSummary }): ReactNode {
+export function CostFigures({ summary }: { summary: ItemSummary }): ReactNode {
   const { t } = useTranslation();
-  const { formatUnitCost } = useFormatters();
+  const getUnitCostTexts = useUnitCostTexts();
   const { isCompact } = useLayout();
+  const { trackingMode } = summary.item;
 
   function renderFigure(mode: TrackingMode): ReactNode {
-    const isHeadline = mode === item.trackingMode;
-    const cost = getUnitCost(costs, mode);
-    const text = cost === null ? t('units.noUses') : formatUnitCost(cost, item.currency);
-    const unit = t(`units.${mode}.per`);
-    const count = t(`units.${mode}.count`, { count: getUnitCount(costs, mode) });
+    const isHeadline = mode === trackingMode;
+    const { costText, unitText, countText } = getUnitCostTexts(summary, mode);
+    const text = costText ?? t('units.noUses');
+    const variants = isHeadline ? HEADLINE_VARIANTS : ALTERNATE_VARIANTS;
     const align = isHeadline || isCompact ? 'left' : 'right';
-    const color = isHeadline ? 'headline' : 'onGradient';
     return (
       <View
         accessible
         role="group"
-        aria-label={cost === null ? text : `${text} ${unit}, ${count}`}
+        aria-label={costText === null ? text : `${text} ${unitText}, ${countText}`}
         style={!isCompact && (isHeadline ? styles.headline : styles.alternate)}
       >
-        {cost === null ? (
-          <Figure
-            text={text}
-            variant={isHeadline ? 'title' : 'amountSmall'}
-            color={color}
-            align={align}
-          />
-        ) : (
-          <Figure
-            text={text}
-            variant={isHeadline ? 'amountLarge' : 'amountMedium'}
-            color={color}
-            align={align}
-          />
-        )}
+        <Figure
+          text={text}
+          variant={costText === null ? variants.noUses : variants.cost}
+          color={isHeadline ? 'headline' : 'onGradient'}
+          align={align}
+        />
         <AppText variant="label" color={isHeadline ? 'onSurface' : 'onGradient'} align={align}>
-          {unit} · {count}
+          {unitText} · {countText}
         </AppText>
       </View>
     );
@@ -55,8 +48,8 @@ export function CostFigures({ summary: { item, costs } }: { summary: ItemSummary
 
   return (
     <View style={isCompact ? styles.stack : styles.row}>
-      {renderFigure(item.trackingMode)}
-      {renderFigure(item.trackingMode === 'day' ? 'use' : 'day')}
+      {renderFigure(trackingMode)}
+      {renderFigure(trackingMode === 'day' ? 'use' : 'day')}
     </View>
   );
 }

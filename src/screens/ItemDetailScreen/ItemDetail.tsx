@@ -10,7 +10,7 @@ import { Screen } from '@/components/screen/Screen';
 import { TopBar } from '@/components/screen/TopBar';
 import { Section } from '@/components/Section';
 import type { ItemSummary } from '@/domain/costs';
-import { useHasPlus } from '@/hooks/useEntitlement';
+import { usePlusBadge } from '@/hooks/usePlusBadge';
 
 import { CostFigures } from './CostFigures';
 import { ExtraCostSection } from './ExtraCostSection';
@@ -31,7 +31,7 @@ interface ItemDetailProps {
 export function ItemDetail({ summary, onBack }: ItemDetailProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const plusBadge = useHasPlus() ? undefined : t('common.plus');
+  const plusBadge = usePlusBadge();
   const [isLoggingUse, setIsLoggingUse] = useState(false);
   const { item } = summary;
   const routeParams = { itemId: item.id };

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { SummaryCard, type Statistic } from '@/components/SummaryCard';
+import type { Statistic } from '@/components/StatisticBlock';
+import { SummaryCard } from '@/components/SummaryCard';
 import { calculateSaleProfit, sumExtraCosts, type ItemSummary } from '@/domain/costs';
 import { divideAmount, isZeroAmount } from '@/domain/money';
 import { isEndStatus, type Amount } from '@/domain/records';

@@ -7,7 +7,8 @@ import { ChipRow } from '@/components/ChipRow';
 import { AmountField } from '@/components/form/AmountField';
 import { DateField } from '@/components/form/DateField';
 import { SummaryCard } from '@/components/SummaryCard';
-import { calculateItemCosts, getUnitCost } from '@/domain/costs';
+import { useUnitCostTexts } from '@/components/useUnitCostTexts';
+import { calculateItemCosts } from '@/domain/costs';
 import { getLaterDate } from '@/domain/dates';
 import { getStatusFields } from '@/domain/items';
 import { parseAmount } from '@/domain/money';
@@ -31,7 +32,8 @@ export interface StatusFormValues {
 
 function FinalCostPreview({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
-  const { locale, formatAmount, formatUnitCost } = useFormatters();
+  const { locale, formatAmount } = useFormatters();
+  const getUnitCostTexts = useUnitCostTexts();
   const today = useToday();
   const { values } = useFormikContext<StatusFormValues>();
   const usageRecords = useAppSelector((state) => selectUsageRecords(state, item.id));
@@ -40,14 +42,14 @@ function FinalCostPreview({ item }: { item: Item }): ReactNode {
   const proceeds = parseAmount(values.proceeds, { locale, currency: item.currency }).amount ?? null;
   const endedItem = { ...item, ...getStatusFields({ ...values, proceeds }) };
   const costs = calculateItemCosts({ item: endedItem, usageRecords, extraCosts, today });
-  const unitCost = getUnitCost(costs, item.trackingMode);
+  const { costText } = getUnitCostTexts({ item, costs });
   return (
     <SummaryCard
       statistics={[
         { label: t('common.netCost'), value: formatAmount(costs.netCost, item.currency) },
         {
           label: t(`statusSheet.finalCost.${item.trackingMode}`),
-          value: unitCost === null ? t('units.noUses') : formatUnitCost(unitCost, item.currency),
+          value: costText ?? t('units.noUses'),
         },
       ]}
     />

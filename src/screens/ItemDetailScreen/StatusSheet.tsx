@@ -57,12 +57,9 @@ export function StatusSheet({ item, onClose }: StatusSheetProps): ReactNode {
 
   // Async, so that Formik enables Save again when the confirmation is cancelled.
   async function submitChange({ status, date, proceeds }: StatusFormValues): Promise<void> {
-    if (
-      status === item.status &&
-      date === initialValues.date &&
-      proceeds === initialValues.proceeds
-    )
-      return onClose();
+    const isUnchanged =
+      status === item.status && date === initialValues.date && proceeds === initialValues.proceeds;
+    if (isUnchanged) return onClose();
     const change = {
       status,
       date,

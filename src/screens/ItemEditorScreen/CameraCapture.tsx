@@ -61,13 +61,13 @@ function Viewfinder({ onCapture }: { onCapture(uri: string): void }): ReactNode 
   );
 }
 
-interface ReviewProps {
+interface PhotoReviewProps {
   uri: string;
   onRetake(): void;
   onSave(photoPath: string): void;
 }
 
-function Review({ uri, onRetake, onSave }: ReviewProps): ReactNode {
+function PhotoReview({ uri, onRetake, onSave }: PhotoReviewProps): ReactNode {
   const { t } = useTranslation();
   const { fileStorage } = useServices();
   const save = useMutation({ mutationFn: () => fileStorage.savePhoto(uri), gcTime: 0 });
@@ -114,7 +114,7 @@ export function CameraCapture({ onSave, onClose }: CameraCaptureProps): ReactNod
   return (
     <DarkModal title={t('photo.take')} onClose={onClose}>
       {capturedUri ? (
-        <Review uri={capturedUri} onRetake={() => setCapturedUri(null)} onSave={onSave} />
+        <PhotoReview uri={capturedUri} onRetake={() => setCapturedUri(null)} onSave={onSave} />
       ) : (
         <Viewfinder onCapture={(uri) => setCapturedUri(uri)} />
       )}

@@ -19,8 +19,9 @@ export function CurrencyChangeNotice({ context }: { context: ItemFormContext }):
   const { t } = useTranslation();
   const { value: currency, error } = useFormField('currency');
   if (!context.item || currency === context.item.currency) return null;
-  if (error)
+  if (error) {
     return <Notice tone="danger" message={t('editor.currencyConflict', { reason: error })} />;
+  }
   return <Notice message={t('editor.notConverted', { currency })} />;
 }
 

@@ -2,7 +2,6 @@ import { Formik } from 'formik';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { PriceHeroField } from '@/components/form/PriceHeroField';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -10,10 +9,8 @@ import { playSuccessHaptic } from '@/components/haptics';
 import { MissingRecordScreen } from '@/components/screen/MissingRecordScreen';
 import { Screen } from '@/components/screen/Screen';
 import { TopBar } from '@/components/screen/TopBar';
-import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { getDateRange } from '@/domain/dates';
 import { pickChangedFields } from '@/domain/recordChanges';
-import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/LocaleProvider';
@@ -24,6 +21,7 @@ import { addItem } from '@/store/itemThunks';
 import { preferencesChanged } from '@/store/preferencesSlice';
 import { updateRecord } from '@/store/recordThunks';
 
+import { DeleteButton } from './DeleteButton';
 import { buildItemSchema, getInitialValues, toItemFields, type ItemFormValues } from './itemForm';
 import { ItemFormFields } from './ItemFormFields';
 
@@ -33,7 +31,6 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
   const { defaultCurrency } = useSettings();
   const today = useToday();
   const store = useAppStore();
-  const deleteWithUndo = useDeleteWithUndo();
 
   const itemId = route.params?.itemId ?? '';
   // Read once: the user's changes are the differences from this version.
@@ -46,11 +43,11 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
   );
   const [initialValues] = useState(() => getInitialValues(context, defaultCurrency));
 
-  const [deletion, setDeletion] = useState<'none' | 'confirming' | 'done'>('none');
+  const [isDeleted, setIsDeleted] = useState(false);
   // In an effect, so that the discard guard is off by the time the screen is removed.
   useEffect(() => {
-    if (deletion === 'done') navigation.popToTop();
-  }, [deletion, navigation]);
+    if (isDeleted) navigation.popToTop();
+  }, [isDeleted, navigation]);
 
   function saveItem(values: ItemFormValues): void {
     const fields = toItemFields(values, context);
@@ -84,27 +81,14 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
       >
         <ItemFormFields context={context} />
         {item && (
-          <Button
+          <DeleteButton
+            record={item}
             label={t('editor.delete')}
-            icon="trash-can-outline"
-            variant="danger"
-            onPress={() => setDeletion('confirming')}
+            confirmationMessage={t('editor.deleteMessage')}
+            onDeleted={() => setIsDeleted(true)}
           />
         )}
-        {item && deletion === 'confirming' && (
-          <ConfirmSheet
-            title={t('editor.deleteTitle', { name: item.name })}
-            message={t('editor.deleteMessage')}
-            confirmLabel={t('common.delete')}
-            isDestructive
-            onConfirm={() => {
-              deleteWithUndo(item, t('editor.deleted', { name: item.name }));
-              setDeletion('done');
-            }}
-            onCancel={() => setDeletion('none')}
-          />
-        )}
-        <DiscardGuard isEnabled={deletion !== 'done'} />
+        <DiscardGuard isEnabled={!isDeleted} />
       </Screen>
     </Formik>
   );

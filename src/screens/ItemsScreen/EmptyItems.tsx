@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AddItemButton } from '@/components/AddItemButton';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeading } from '@/components/screen/TabHeading';
 import { SplitRow } from '@/components/SplitRow';
@@ -31,11 +31,7 @@ export function EmptyItems(): ReactNode {
     >
       {!isCompact && <ExampleCard />}
       <StateMessage title={t('items.empty.title')} message={t('items.empty.message')}>
-        <Button
-          label={t('items.empty.add')}
-          icon="plus"
-          onPress={() => navigation.navigate('ItemEditor')}
-        />
+        <AddItemButton />
         <SplitRow style={styles.links}>
           <TextButton
             label={t('items.empty.import')}

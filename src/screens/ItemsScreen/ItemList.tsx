@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { CurrencyTabs } from '@/components/CurrencyTabs';
 import { ItemRow } from '@/components/ItemRow';
+import { NoMatchingItems } from '@/components/NoMatchingItems';
 import { ListScreen } from '@/components/screen/ListScreen';
-import { StateMessage } from '@/components/StateMessage';
 import type { Item } from '@/domain/records';
 import { useLogUse } from '@/hooks/useLogUse';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
@@ -84,15 +83,7 @@ export function ItemList({ selectedItemId, onOpenItem }: ItemListProps): ReactNo
       getRowKey={(row) => (typeof row === 'string' ? row : row.item.id)}
       getRowType={(row) => typeof row}
       renderRow={renderRow}
-      emptyState={
-        <StateMessage title={t('items.noMatch.title')} message={t('items.noMatch.message')}>
-          <Button
-            label={t('items.noMatch.clear')}
-            variant="secondary"
-            onPress={() => filterState.setFilter(EMPTY_FILTER)}
-          />
-        </StateMessage>
-      }
+      emptyState={<NoMatchingItems onClearFilter={() => filterState.setFilter(EMPTY_FILTER)} />}
     />
   );
 }

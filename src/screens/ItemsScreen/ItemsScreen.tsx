@@ -18,12 +18,12 @@ function ListWithDetail(): ReactNode {
   const summaries = useSortedSummaries(useAppSelector((state) => state.preferences.sortOrder));
   const { selectedCurrency } = useSelectedCurrency(useAppSelector(selectItemCurrencies));
   const [tappedItemId, setTappedItemId] = useState<string | null>(null);
-  const selectItem = useCallback((item: Item) => setTappedItemId(item.id), []);
+  const showItem = useCallback((item: Item) => setTappedItemId(item.id), []);
   const summary =
     summaries.find(({ item }) => item.id === tappedItemId) ??
     summaries.find(({ item }) => item.currency === selectedCurrency);
   return (
-    <SplitView sidePane={<ItemList selectedItemId={summary?.item.id} onOpenItem={selectItem} />}>
+    <SplitView sidePane={<ItemList selectedItemId={summary?.item.id} onOpenItem={showItem} />}>
       {summary && <ItemDetail key={summary.item.id} summary={summary} />}
     </SplitView>
   );

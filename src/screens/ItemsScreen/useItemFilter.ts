@@ -17,7 +17,7 @@ export interface ItemFilterState {
 
 export function useItemFilter(currency: CurrencyCode): ItemFilterState {
   const items = useAppSelector(selectItems);
-  const [chosen, setFilter] = useState(EMPTY_FILTER);
+  const [storedFilter, setFilter] = useState(EMPTY_FILTER);
 
   // A filter must not hide an item that was just added.
   const [itemCount, setItemCount] = useState(items.length);
@@ -37,11 +37,11 @@ export function useItemFilter(currency: CurrencyCode): ItemFilterState {
   }, [items, currency]);
 
   // A choice whose chip is gone no longer applies.
-  const status = statuses.find((candidate) => candidate === chosen.status) ?? null;
-  const category = categories.find((candidate) => candidate === chosen.category) ?? null;
+  const status = statuses.find((candidate) => candidate === storedFilter.status) ?? null;
+  const category = categories.find((candidate) => candidate === storedFilter.category) ?? null;
   const filter = useMemo(
-    () => ({ status, category, query: chosen.query }),
-    [status, category, chosen.query],
+    () => ({ status, category, query: storedFilter.query }),
+    [status, category, storedFilter.query],
   );
   return { filter, setFilter, statuses, categories };
 }

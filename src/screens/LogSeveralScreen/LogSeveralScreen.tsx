@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { AddItemButton } from '@/components/AddItemButton';
 import { Screen } from '@/components/screen/Screen';
 import { TopBar } from '@/components/screen/TopBar';
 import { StateMessage } from '@/components/StateMessage';
@@ -22,11 +22,7 @@ export function LogSeveralScreen({ navigation }: ScreenProps<'LogSeveral'>): Rea
         title={t('logSeveral.empty.title')}
         message={t('logSeveral.empty.message')}
       >
-        <Button
-          label={t('items.empty.add')}
-          icon="plus"
-          onPress={() => navigation.navigate('ItemEditor')}
-        />
+        <AddItemButton />
       </StateMessage>
     </Screen>
   );

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { CheckCircle } from '@/components/CheckCircle';
 import { ItemAvatar } from '@/components/ItemAvatar';
+import { RowTitle } from '@/components/RowTitle';
 import { Touchable } from '@/components/Touchable';
+import { useListRowStyles } from '@/components/useListRowStyles';
 import { sumUsageQuantities, type ItemSummary } from '@/domain/costs';
 import type { Item, UsageRecord } from '@/domain/records';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useLayout } from '@/themes/LayoutContext';
-import { createStyles } from '@/themes/ThemeContext';
-import { sizes, spacing } from '@/themes/tokens';
 
 interface UsageCheckRowProps {
   summary: ItemSummary;
@@ -31,7 +31,7 @@ export const UsageCheckRow = memo(function UsageCheckRow({
   const { t } = useTranslation();
   const { formatNumber, formatUnitCost } = useFormatters();
   const { hasLargeText } = useLayout();
-  const styles = useStyles();
+  const rowStyles = useListRowStyles();
 
   const quantity = sumUsageQuantities(usageRecords ?? []);
   const isChecked = quantity > 0;
@@ -40,7 +40,7 @@ export const UsageCheckRow = memo(function UsageCheckRow({
     costs.costPerUse === null
       ? t('units.noUses')
       : t('units.use.cost', { cost: formatUnitCost(costs.costPerUse, item.currency) });
-  const sentence = [
+  const labelParts = [
     item.name,
     costText,
     quantity > 1 && t('units.use.count', { count: quantity }),
@@ -49,17 +49,15 @@ export const UsageCheckRow = memo(function UsageCheckRow({
 
   return (
     <Touchable
-      label={sentence.filter(Boolean).join(', ')}
+      label={labelParts.filter(Boolean).join(', ')}
       role="checkbox"
       aria-checked={isChecked}
       onPress={() => onToggle(item)}
-      style={styles.row}
+      style={[rowStyles.row, rowStyles.divider]}
     >
       {!hasLargeText && <ItemAvatar item={item} photoUri={photoUri} />}
-      <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={hasLargeText ? 4 : 2}>
-          {item.name}
-        </AppText>
+      <View style={rowStyles.text}>
+        <RowTitle>{item.name}</RowTitle>
         <AppText variant="caption" color="onSurfaceMuted">
           {costText}
         </AppText>
@@ -70,24 +68,7 @@ export const UsageCheckRow = memo(function UsageCheckRow({
         )}
       </View>
       {quantity > 1 && <AppText variant="labelStrong">×{formatNumber(quantity)}</AppText>}
-      <Icon
-        name={isChecked ? 'check-circle' : 'circle-outline'}
-        color={isChecked ? 'success' : 'onSurfaceMuted'}
-        size={30}
-      />
+      <CheckCircle isChecked={isChecked} checkedColor="success" size={30} />
     </Touchable>
   );
 });
-
-const useStyles = createStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.listRow,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.surfaceMuted,
-  },
-  text: { flex: 1, gap: 2 },
-}));

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { NoMatchingItems } from '@/components/NoMatchingItems';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { TopBar } from '@/components/screen/TopBar';
 import { StateMessage } from '@/components/StateMessage';
@@ -95,13 +96,7 @@ export function UsageChecklist({ onClose }: { onClose(): void }): ReactNode {
               message={t('logSeveral.noneOwned.message')}
             />
           ) : (
-            <StateMessage title={t('items.noMatch.title')} message={t('items.noMatch.message')}>
-              <Button
-                label={t('items.noMatch.clear')}
-                variant="secondary"
-                onPress={() => setFilter(EMPTY_FILTER)}
-              />
-            </StateMessage>
+            <NoMatchingItems onClearFilter={() => setFilter(EMPTY_FILTER)} />
           )
         }
         footer={

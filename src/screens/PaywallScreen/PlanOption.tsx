@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { CheckCircle } from '@/components/CheckCircle';
 import { SplitRow } from '@/components/SplitRow';
 import { Touchable } from '@/components/Touchable';
 import type { Plan } from '@/services/billing';
@@ -21,26 +21,22 @@ export function PlanOption({ plan, isSelected, isDisabled, onSelect }: PlanOptio
   const { t } = useTranslation();
   const styles = useStyles();
   const name = t(`plus.plans.${plan.id}.name`);
-  const billing = t(`plus.plans.${plan.id}.billing`);
+  const billingText = t(`plus.plans.${plan.id}.billing`);
   return (
     <Touchable
-      label={`${name}, ${plan.price}, ${billing}`}
+      label={`${name}, ${plan.price}, ${billingText}`}
       role="radio"
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        color={isSelected ? 'primary' : 'onSurfaceMuted'}
-        size={22}
-      />
+      <CheckCircle isChecked={isSelected} />
       <SplitRow style={styles.content}>
         <View style={styles.description}>
           <AppText variant="strong">{name}</AppText>
           <AppText variant="caption" color="onSurfaceMuted">
-            {billing}
+            {billingText}
           </AppText>
         </View>
         <AppText variant="amountSmall">{plan.price}</AppText>

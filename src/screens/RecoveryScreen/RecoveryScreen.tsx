@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeading } from '@/components/screen/TabHeading';
 import { StateMessage } from '@/components/StateMessage';
+import { useShareAction } from '@/hooks/useShareAction';
 import { useServices } from '@/services/ServicesContext';
 import { exportRawStorage, type StorageLoadErrorCode } from '@/store/persistence/readStoredState';
 
@@ -17,22 +18,13 @@ interface RecoveryScreenProps {
 export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
   const { keyValueStorage, shareSheet } = useServices();
-  const [shareStatus, setShareStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
-
-  async function shareStoredData(): Promise<void> {
-    setShareStatus('sharing');
-    try {
-      const content = await exportRawStorage(keyValueStorage);
-      await shareSheet.shareFile({
-        name: 'wellworn-stored-data.json',
-        mimeType: 'application/json',
-        content,
-      });
-      setShareStatus('idle');
-    } catch {
-      setShareStatus('failed');
-    }
-  }
+  const { startSharing, isSharing, hasFailed } = useShareAction(async () => {
+    await shareSheet.shareFile({
+      name: 'wellworn-stored-data.json',
+      mimeType: 'application/json',
+      content: await exportRawStorage(keyValueStorage),
+    });
+  });
 
   return (
     <Screen hero={<TabHeading title={t('common.appName')} />}>
@@ -46,11 +38,11 @@ export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps): ReactNo
           label={t('recovery.share')}
           variant="secondary"
           icon="tray-arrow-up"
-          isBusy={shareStatus === 'sharing'}
-          onPress={() => void shareStoredData()}
+          isBusy={isSharing}
+          onPress={startSharing}
         />
       </StateMessage>
-      {shareStatus === 'failed' && <Notice tone="danger" message={t('recovery.shareFailed')} />}
+      {hasFailed && <Notice tone="danger" message={t('recovery.shareFailed')} />}
     </Screen>
   );
 }

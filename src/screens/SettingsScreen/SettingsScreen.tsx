@@ -11,7 +11,7 @@ import { ChoiceSheet } from '@/components/sheet/ChoiceSheet';
 import { CurrencySheet } from '@/components/sheet/CurrencySheet';
 import { toCalendarDate } from '@/domain/dates';
 import { SYSTEM_LANGUAGE } from '@/domain/records';
-import { useHasPlus } from '@/hooks/useEntitlement';
+import { usePlusBadge } from '@/hooks/usePlusBadge';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { LOCALE_CHOICES } from '@/i18n/languages';
@@ -68,9 +68,10 @@ function MoneySettings(): ReactNode {
   );
 }
 
-function DataSettings({ plusBadge }: { plusBadge?: string }): ReactNode {
+function DataSettings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const plusBadge = usePlusBadge();
   const formatRelativeDate = useRelativeDate(useToday(), 'monthDay');
   const lastBackupAt = useAppSelector((state) => state.preferences.lastBackupAt);
   return (
@@ -99,9 +100,10 @@ function DataSettings({ plusBadge }: { plusBadge?: string }): ReactNode {
   );
 }
 
-function AppSettings({ plusBadge }: { plusBadge?: string }): ReactNode {
+function AppSettings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const plusBadge = usePlusBadge();
   const dispatch = useAppDispatch();
   const { language } = useSettings();
   const appearance = useAppSelector((state) => state.preferences.appearance);
@@ -158,7 +160,6 @@ function AppSettings({ plusBadge }: { plusBadge?: string }): ReactNode {
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const plusBadge = useHasPlus() ? undefined : t('common.plus');
   return (
     <Screen
       isTabRoot
@@ -170,8 +171,8 @@ export function SettingsScreen(): ReactNode {
       }
     >
       <MoneySettings />
-      <DataSettings plusBadge={plusBadge} />
-      <AppSettings plusBadge={plusBadge} />
+      <DataSettings />
+      <AppSettings />
     </Screen>
   );
 }

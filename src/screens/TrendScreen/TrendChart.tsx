@@ -1,16 +1,17 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions, type AccessibilityActionEvent } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
+import { usePanelContentWidth } from '@/components/usePanelContentWidth';
 import { getCostReading, type CostHistory } from '@/domain/costHistory';
 import type { Amount, CurrencyCode, TrackingMode } from '@/domain/records';
 import type { Trend } from '@/domain/trend';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
-import { radii, sizes, spacing } from '@/themes/tokens';
+import { radii, spacing } from '@/themes/tokens';
 
 import type { CostAxis } from './chartAxes';
 import { ChartPlot } from './ChartPlot';
@@ -60,8 +61,7 @@ export function TrendChart({
   const { formatDate, formatUnitCost } = useFormatters();
   const { isCompact } = useLayout();
   const styles = useStyles();
-  const window = useWindowDimensions();
-  const width = Math.min(window.width, sizes.readableWidth) - 2 * spacing.gutter;
+  const width = usePanelContentWidth();
   const layout = useChartLayout(trend, costAxis, currency, width);
   const { first, last } = trend;
 

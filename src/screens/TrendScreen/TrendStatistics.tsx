@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/Figure';
 import { OutlinedCard } from '@/components/OutlinedCard';
-import type { Statistic } from '@/components/SummaryCard';
+import { StatisticBlock, type Statistic } from '@/components/StatisticBlock';
 import type { ItemSummary } from '@/domain/costs';
 import type { TrackingMode } from '@/domain/records';
 import type { PeriodUsage } from '@/domain/trend';
@@ -40,13 +37,8 @@ export function TrendStatistics({ summary, mode, usage }: TrendStatisticsProps):
   return (
     <OutlinedCard>
       <Columns>
-        {listStatistics().map(({ label, value }) => (
-          <View key={label} accessible role="group" aria-label={`${label}: ${value}`}>
-            <AppText variant="caption" color="onSurfaceMuted">
-              {label}
-            </AppText>
-            <Figure text={value} variant="amountMedium" color="onSurface" />
-          </View>
+        {listStatistics().map((statistic) => (
+          <StatisticBlock key={statistic.label} {...statistic} />
         ))}
       </Columns>
     </OutlinedCard>

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const TICK_MS = 1_000;
 
 /** The whole seconds left of `durationMs` from `startedAtMs`, updated every second. */
-export function useSecondsLeft(startedAtMs: number, durationMs: number): number {
+export function useRemainingSeconds(startedAtMs: number, durationMs: number): number {
   const [nowMs, setNowMs] = useState(startedAtMs);
   useEffect(() => {
     const timer = setInterval(() => setNowMs(Date.now()), TICK_MS);
