@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { press } from './support/userActions';
 
 test('a backup from one device restores the same figures on an empty one', async ({
   app,
@@ -23,8 +24,8 @@ test('a backup from one device restores the same figures on an empty one', async
   });
   await expect(secondPage.getByText('What will change')).toBeVisible();
   await secondApp.checkScreen();
-  await secondPage.getByRole('button', { name: 'Restore', exact: true }).click();
-  await secondPage.getByRole('button', { name: 'See your items' }).click();
+  await press(secondPage, 'Restore');
+  await press(secondPage, 'See your items');
 
   await secondApp.reload();
   await expect(secondPage.getByRole('button', { name: coatLabel, exact: true })).toBeVisible();

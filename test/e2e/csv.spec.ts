@@ -1,13 +1,10 @@
 import { join } from 'node:path';
 
 import { expect, test } from './support/fixtures';
+import { getButton, press } from './support/userActions';
 
 const WARDROBE_PATH = join(__dirname, '../fixtures/csv/wardrobe.csv');
 const UNTIDY_PATH = join(__dirname, '../fixtures/csv/untidy.csv');
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function pickCsv(app, file) {
   await app.open({}, '/settings/import');
@@ -20,8 +17,8 @@ test('a wardrobe spreadsheet shows its costs per wear, and is skipped the second
 }) => {
   await pickCsv(app, WARDROBE_PATH);
   await app.checkScreen();
-  await getButton(page, 'Import 6 items').click();
-  await getButton(page, 'See my items').click();
+  await press(page, 'Import 6 items');
+  await press(page, 'See my items');
   await expect(page.getByRole('button', { name: /^Hiking boots, \$2.16 per use/ })).toBeVisible();
 
   await pickCsv(app, WARDROBE_PATH);
@@ -36,23 +33,23 @@ test('an untidy spreadsheet imports once its questions are answered, and can be 
   await pickCsv(app, UNTIDY_PATH);
   await expect(getButton(page, 'Answer 3 questions to continue')).toBeDisabled();
   await app.checkScreen();
-  await page.getByRole('radio', { name: 'Day first: Apr 3, 2024' }).click();
-  await page.getByRole('radio', { name: 'Free or a gift' }).click();
-  await page.getByRole('radio', { name: '2 years' }).click();
-  await getButton(page, 'Import 4 items').click();
+  await press(page, 'Day first: Apr 3, 2024', 'radio');
+  await press(page, 'Free or a gift', 'radio');
+  await press(page, '2 years', 'radio');
+  await press(page, 'Import 4 items');
   await expect(
     page.getByLabel(/^Espresso machine, €0.83 per use, €649, Apr 3, 2024/),
   ).toBeVisible();
   await app.checkScreen();
 
-  await getButton(page, 'Undo import').click();
+  await press(page, 'Undo import');
   await app.waitForIdle();
   await app.open();
   await expect(page.getByText('No items yet')).toBeVisible();
 });
 
 test('an export imports on another device with the same figures', async ({ app, secondApp }) => {
-  const exportButton = (device) => getButton(device.page, 'Export CSV');
+  const getExportButton = (device) => getButton(device.page, 'Export CSV');
   // The columns from Name to Goal. The later ones describe the device's own history.
   const readFigures = ({ content }) =>
     content
@@ -60,15 +57,15 @@ test('an export imports on another device with the same figures', async ({ app, 
       .split('\r\n')
       .map((line) => line.split(',').slice(0, 16).join());
   await app.open({ data: 'sample', entitlement: 'lifetime' }, '/settings/export');
-  const exported = await app.captureShare(exportButton(app));
+  const exported = await app.captureShare(getExportButton(app));
 
   await pickCsv(secondApp, { name: exported.name, mimeType: 'text/csv', buffer: exported.content });
-  await secondApp.page.getByRole('button', { name: /^Import \d+ items$/ }).click();
-  await getButton(secondApp.page, 'See my items').click();
+  await press(secondApp.page, /^Import \d+ items$/);
+  await press(secondApp.page, 'See my items');
   await secondApp.waitForIdle();
   await secondApp.open({ entitlement: 'lifetime' }, '/settings/export');
 
-  expect(readFigures(await secondApp.captureShare(exportButton(secondApp)))).toEqual(
+  expect(readFigures(await secondApp.captureShare(getExportButton(secondApp)))).toEqual(
     readFigures(exported),
   );
 });

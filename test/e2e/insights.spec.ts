@@ -1,10 +1,11 @@
 import { expect, test } from './support/fixtures';
+import { FIRST_ITEM_PATH } from './support/sampleData';
+import { enterText, press } from './support/userActions';
 
-const COAT_ID = '5a3b1e00-0000-4000-8000-000000000001';
 const PLUS = { data: 'sample', entitlement: 'lifetime' };
 
 test('dragging across the trend reads the date under the pointer', async ({ app, page }) => {
-  await app.open(PLUS, `/items/${COAT_ID}/trend`);
+  await app.open(PLUS, `${FIRST_ITEM_PATH}/trend`);
   const chart = page.getByRole('slider');
   const { x, y, width, height } = await chart.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);
@@ -15,7 +16,7 @@ test('dragging across the trend reads the date under the pointer', async ({ app,
 });
 
 test('a vertical drag on the trend leaves the reading unchanged', async ({ app, page }) => {
-  await app.open(PLUS, `/items/${COAT_ID}/trend`);
+  await app.open(PLUS, `${FIRST_ITEM_PATH}/trend`);
   const chart = page.getByRole('slider');
   const { x, y, width, height } = await chart.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);
@@ -26,12 +27,12 @@ test('a vertical drag on the trend leaves the reading unchanged', async ({ app, 
 });
 
 test('three items are compared from a detail', async ({ app, page }) => {
-  await app.open(PLUS, `/items/${COAT_ID}`);
-  await page.getByRole('button', { name: 'Compare', exact: true }).click();
-  await page.getByRole('button', { name: 'Compare Espresso machine' }).click();
-  await page.getByRole('button', { name: 'Add an item to compare' }).click();
-  await page.getByRole('textbox', { name: 'Search items' }).fill('cam');
-  await page.getByRole('button', { name: 'Compare Camera' }).click();
+  await app.open(PLUS, FIRST_ITEM_PATH);
+  await press(page, 'Compare');
+  await press(page, 'Compare Espresso machine');
+  await press(page, 'Add an item to compare');
+  await enterText(page, 'Search items', 'cam');
+  await press(page, 'Compare Camera');
   await expect(page.getByRole('group', { name: /^Per use:/ })).toHaveAccessibleName(
     'Per use: Wool coat $7.50; Espresso machine $0.80, lowest; Camera $7.07',
   );
@@ -39,12 +40,12 @@ test('three items are compared from a detail', async ({ app, page }) => {
 
 test('four items are logged in six taps and survive a reload', async ({ app, page }) => {
   await app.open({ data: 'sample' });
-  await page.getByRole('button', { name: 'Log several' }).click();
+  await press(page, 'Log several');
   for (const name of ['Wool coat', 'Leather backpack', 'Road bike', 'Running shoes']) {
-    await page.getByRole('checkbox', { name }).click();
+    await press(page, new RegExp(`^${name},`), 'checkbox');
   }
   await app.checkScreen();
-  await page.getByRole('button', { name: 'Done' }).click();
+  await press(page, 'Done');
   await expect(page.getByRole('button', { name: /^Wool coat.*57 uses/ })).toBeVisible();
 
   await app.open({ data: 'sample' }, '/log-several');

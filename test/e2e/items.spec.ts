@@ -1,32 +1,29 @@
 import { expect, test } from './support/fixtures';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { enterText, press } from './support/userActions';
 
 test('an item that is added, used and sold is intact after a reload', async ({ app, page }) => {
   await app.open();
   await app.checkScreen();
 
-  await getButton(page, 'Add an item').click();
-  await page.getByLabel('Price').fill('200');
-  await page.getByLabel('Name').fill('Camera');
-  await page.getByRole('radio', { name: 'Per use' }).click();
+  await press(page, 'Add an item');
+  await enterText(page, 'Price', '200');
+  await enterText(page, 'Name', 'Camera');
+  await press(page, 'Per use', 'radio');
   await app.pickDate('Bought on', '2027-01-01');
   await app.checkScreen();
-  await getButton(page, 'Save').click();
+  await press(page, 'Save');
 
-  await getButton(page, 'Log a use of Camera').click();
-  await getButton(page, 'Log a use of Camera').click();
+  await press(page, 'Log a use of Camera');
+  await press(page, 'Log a use of Camera');
   await expect(page.getByText('Camera: $200.00 → $100.00 a use')).toBeVisible();
   await app.checkScreen();
 
-  await page.getByRole('button', { name: /^Camera,/ }).click();
-  await page.getByRole('button', { name: /^Change status/ }).click();
-  await page.getByRole('radio', { name: 'Sold' }).click();
-  await page.getByLabel('Money received').fill('80');
+  await press(page, /^Camera,/);
+  await press(page, /^Change status/);
+  await press(page, 'Sold', 'radio');
+  await enterText(page, 'Money received', '80');
   await app.checkScreen();
-  await getButton(page, 'Save').click();
+  await press(page, 'Save');
 
   await app.reload();
   await expect(page.getByText('Paid $200 − sold $80 = $120')).toBeVisible();
@@ -44,7 +41,7 @@ test('the filters stay on screen when the list scrolls', async ({ app, page }) =
 test('the list and the detail sit side by side from 768 pt', async ({ app, page }) => {
   await page.setViewportSize({ width: 768, height: 1024 });
   await app.open({ data: 'sample' });
-  await page.getByRole('button', { name: /^Wool coat,/ }).click();
+  await press(page, /^Wool coat,/);
   await expect(page.getByText('Goal: 100 uses')).toBeInViewport();
   await expect(page.getByRole('heading', { name: 'Your items' })).toBeInViewport();
 });

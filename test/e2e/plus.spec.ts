@@ -1,16 +1,9 @@
 import { expect, test } from './support/fixtures';
+import { FIRST_ITEM_PATH } from './support/sampleData';
+import { getButton, press, pressButtons } from './support/userActions';
 
-const COAT_PATH = '/items/5a3b1e00-0000-4000-8000-000000000001';
 const PURCHASE_LABEL = 'Continue for $14.99 a year';
 const VIEW_LABEL = 'View the photo of Wool coat';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function pressButtons(page, ...names) {
-  for (const name of names) await getButton(page, name).click();
-}
 
 function countDifferentPixels(page, ...pngFiles) {
   const urls = pngFiles.map((file) => `data:image/png;base64,${file.toString('base64')}`);
@@ -30,7 +23,7 @@ test('a purchase from the editor leads to a photo that survives a relaunch', asy
   app,
   page,
 }) => {
-  await app.open({ data: 'sample' }, COAT_PATH);
+  await app.open({ data: 'sample' }, FIRST_ITEM_PATH);
   await pressButtons(page, 'Edit', 'Add photo, Plus');
   await app.checkScreen();
   await pressButtons(page, PURCHASE_LABEL, 'Take a photo');
@@ -41,15 +34,15 @@ test('a purchase from the editor leads to a photo that survives a relaunch', asy
 });
 
 test('a lapse hides a library photo, and a renewal shows it again', async ({ app, page }) => {
-  await app.open({ data: 'sample', entitlement: 'monthly' }, COAT_PATH);
+  await app.open({ data: 'sample', entitlement: 'monthly' }, FIRST_ITEM_PATH);
   const photo = { name: 'coat.png', mimeType: 'image/png', buffer: await page.screenshot() };
   await pressButtons(page, 'Edit', 'Add photo');
   await app.chooseFile(getButton(page, 'Choose from library'), photo);
-  await pressButtons(page, 'Save');
+  await press(page, 'Save');
   await expect(getButton(page, VIEW_LABEL)).toBeVisible();
   await app.waitForIdle();
 
-  await app.open({ data: 'sample', entitlement: 'lapsed' }, COAT_PATH);
+  await app.open({ data: 'sample', entitlement: 'lapsed' }, FIRST_ITEM_PATH);
   await expect(getButton(page, 'Trend, Plus')).toBeVisible();
   await expect(getButton(page, VIEW_LABEL)).toBeHidden();
   await pressButtons(page, 'Trend, Plus', PURCHASE_LABEL, 'Back');
@@ -57,7 +50,7 @@ test('a lapse hides a library photo, and a renewal shows it again', async ({ app
 });
 
 test('a file that is not an image gives an error', async ({ app, page }) => {
-  await app.open({ data: 'sample', entitlement: 'yearly' }, COAT_PATH);
+  await app.open({ data: 'sample', entitlement: 'yearly' }, FIRST_ITEM_PATH);
   await pressButtons(page, 'Edit', 'Add photo');
   const file = { name: 'coat.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
   await app.chooseFile(getButton(page, 'Choose from library'), file);
@@ -65,17 +58,17 @@ test('a file that is not an image gives an error', async ({ app, page }) => {
 });
 
 test('the share card is a 1080 by 1350 PNG', async ({ app, page }) => {
-  await app.open({ data: 'sample' }, `${COAT_PATH}/share`);
+  await app.open({ data: 'sample' }, `${FIRST_ITEM_PATH}/share`);
   const { content } = await app.captureShare(getButton(page, 'Share image'));
   // A PNG's header holds its width at byte 16 and its height at byte 20.
   expect([content.readUInt32BE(16), content.readUInt32BE(20)]).toEqual([1080, 1350]);
 });
 
 test('the share card is the same with large text in the dark theme', async ({ app, page }) => {
-  await app.open({ data: 'stress' }, `${COAT_PATH}/share`);
+  await app.open({ data: 'stress' }, `${FIRST_ITEM_PATH}/share`);
   const defaultCard = await app.captureShare(getButton(page, 'Share image'));
   await page.emulateMedia({ colorScheme: 'dark' });
-  await app.open({ data: 'stress', textScale: 3.1 }, `${COAT_PATH}/share`);
+  await app.open({ data: 'stress', textScale: 3.1 }, `${FIRST_ITEM_PATH}/share`);
   const scaledCard = await app.captureShare(getButton(page, 'Share image'));
   const pixelCount = await countDifferentPixels(page, defaultCard.content, scaledCard.content);
   // Two captures of the same card can differ in single pixels.

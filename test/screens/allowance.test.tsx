@@ -31,7 +31,7 @@ describe('a €150 item against a €100 allowance', () => {
 
 it('shows no note at exactly the allowance', async () => {
   await renderApp({ records: [recentItem, buildAllowance({ monthlyAmount: '140' })] });
-  expect(screen.queryByText(/over your/)).toBeNull();
+  expect(screen.queryByText(/over your/)).not.toBeOnTheScreen();
 });
 
 it('sets an allowance from the home screen', async () => {

@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '@/formats/backupFile';
 
 import { buildCoolingEntry, buildItem, buildUsageRecord } from '../builders';
 import { renderApp } from '../renderApp';
+import { press } from '../userActions';
 
 const BACKUP_URL = 'wellworn://settings/backup';
 const LATER = '2027-01-08T12:00:00.000Z';
@@ -15,19 +16,15 @@ const coatUse = buildUsageRecord(coat, { quantity: 3 });
 const buildFile = (records) => serializeBackup(records, new Date(2027, 0, 3, 12));
 const toTombstone = (record) => ({ ...record, deleted: true, updatedAt: LATER });
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function chooseFile(content, records = []) {
   const app = await renderApp({ records, initialUrl: BACKUP_URL });
   app.services.fileStorage.setPickedFile('backup.json', content);
-  await pressButton(/^Restore from a file/);
+  await press(/^Restore from a file/);
   return app;
 }
 
 async function confirmRestore() {
-  await pressButton('Restore');
+  await press('Restore');
   await screen.findByText('Backup restored');
 }
 
@@ -39,7 +36,7 @@ async function readLiveNames(app) {
 describe('saving a backup', () => {
   it('shares a file with every record, on the free tier', async () => {
     const app = await renderApp({ records: [coat, coatUse], initialUrl: BACKUP_URL });
-    await pressButton('Save a backup');
+    await press('Save a backup');
     await screen.findByLabelText('Last backup, Today');
     const [{ content }] = app.services.shareSheet.shareFile.mock.calls[0];
     expect(JSON.parse(content).records.map(({ id }) => id)).toEqual([coat.id, coatUse.id]);
@@ -47,10 +44,10 @@ describe('saving a backup', () => {
 
   it('shows the date of the last backup in Settings', async () => {
     await renderApp({ records: [coat], initialUrl: 'wellworn://settings' });
-    await pressButton('Backup, None yet');
-    await pressButton('Save a backup');
+    await press('Backup, None yet');
+    await press('Save a backup');
     await screen.findByLabelText('Last backup, Today');
-    await pressButton('Back');
+    await press('Back');
     expect(await screen.findByRole('button', { name: 'Backup, Today' })).toBeOnTheScreen();
   });
 
@@ -62,7 +59,7 @@ describe('saving a backup', () => {
   it('reports a file that could not be written', async () => {
     const app = await renderApp({ records: [coat], initialUrl: BACKUP_URL });
     app.services.shareSheet.shareFile.mockRejectedValue(new Error('Disk full'));
-    await pressButton('Save a backup');
+    await press('Save a backup');
     expect(await screen.findByText(/The backup couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
@@ -70,7 +67,7 @@ describe('saving a backup', () => {
   it('is not offered without records', async () => {
     await renderApp({ initialUrl: BACKUP_URL });
     await screen.findByText('Nothing to back up yet');
-    expect(screen.queryByRole('button', { name: 'Save a backup' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Save a backup' })).not.toBeOnTheScreen();
   });
 });
 
@@ -78,10 +75,10 @@ describe('restoring', () => {
   it('opens the picker from the empty Items screen and ends on the restored items', async () => {
     const app = await renderApp();
     app.services.fileStorage.setPickedFile('backup.json', buildFile([coat]));
-    await pressButton(/^Restore/);
+    await press(/^Restore/);
     await screen.findByText('What will change');
     await confirmRestore();
-    await pressButton('See your items');
+    await press('See your items');
     expect(await screen.findByRole('button', { name: /^Wool coat/ })).toBeOnTheScreen();
   });
 
@@ -101,14 +98,14 @@ describe('restoring', () => {
   it('changes nothing when the preview is closed', async () => {
     const app = await chooseFile(buildFile([coat]));
     await screen.findByText('What will change');
-    await pressButton('Close');
+    await press('Close');
     await screen.findByText('Nothing to back up yet');
     expect(await app.readRecords('item')).toEqual([]);
   });
 
   it('stays on the Backup screen when the picker is cancelled', async () => {
     await renderApp({ records: [coat], initialUrl: BACKUP_URL });
-    await pressButton(/^Restore from a file/);
+    await press(/^Restore from a file/);
     expect(screen.getByRole('button', { name: 'Save a backup' })).toBeOnTheScreen();
   });
 
@@ -138,14 +135,14 @@ describe('items deleted since the backup', () => {
 
   it('brings back only the selected item', async () => {
     const app = await chooseFileWithDeletedItems();
-    await userEvent.press(await screen.findByRole('checkbox', { name: /^Bike/ }));
+    await press(/^Bike/, 'checkbox');
     await confirmRestore();
     expect(await readLiveNames(app)).toEqual(['Bike']);
   });
 
   it('brings back every item after "Select all"', async () => {
     const app = await chooseFileWithDeletedItems();
-    await pressButton('Select all');
+    await press('Select all');
     await confirmRestore();
     expect(await readLiveNames(app)).toEqual(['Wool coat', 'Bike']);
   });
@@ -171,7 +168,7 @@ describe('a refused file', () => {
     const app = await renderApp({ initialUrl: BACKUP_URL });
     const file = { name: 'film.mov', byteCount: 100_000_001, readBytes: jest.fn() };
     app.services.fileStorage.pickFile.mockResolvedValue(file);
-    await pressButton('Restore from a file');
+    await press('Restore from a file');
     expect(await screen.findByText(/A backup can be up to 100 MB/)).toBeOnTheScreen();
     expect(file.readBytes).not.toHaveBeenCalled();
   });
@@ -179,7 +176,7 @@ describe('a refused file', () => {
   it('is reported when it cannot be opened', async () => {
     const app = await renderApp({ initialUrl: BACKUP_URL });
     app.services.fileStorage.pickFile.mockRejectedValue(new Error('Provider offline'));
-    await pressButton('Restore from a file');
+    await press('Restore from a file');
     expect(await screen.findByText('The file couldn’t be opened')).toBeOnTheScreen();
   });
 
@@ -187,7 +184,7 @@ describe('a refused file', () => {
     const app = await chooseFile('not a backup');
     await screen.findByText('Not a Wellworn backup');
     app.services.fileStorage.setPickedFile('backup.json', buildFile([coat]));
-    await pressButton('Choose another file');
+    await press('Choose another file');
     expect(await screen.findByLabelText('Items added, 1')).toBeOnTheScreen();
   });
 });

@@ -3,10 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildItem, buildUsageRecord } from '../builders';
 import { renderApp } from '../renderApp';
 import { findStatus, renderSyncedApp } from '../sync/renderSyncedApp';
-
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
+import { press } from '../userActions';
 
 async function respondUnavailable() {
   return { status: 503, body: { detail: 'Unavailable' } };
@@ -120,13 +117,26 @@ it('does not replace the recovery code when its sheet is only opened', async () 
   expect(connection.listRoutes()).not.toContain('POST /recovery-codes');
 });
 
-it('deletes the cloud data, keeps the records and turns sync off', async () => {
-  const { app, server } = await renderSyncedApp({ records: [buildItem({ name: 'Boots' })] });
-  await press('Delete cloud data');
-  await press('Delete');
-  await screen.findByText('Cloud data deleted. Sync is off.');
-  expect(server.devices).toEqual([]);
-  expect(await app.readRecords('item')).toMatchObject([{ name: 'Boots', deleted: false }]);
+describe('deleting the cloud data', () => {
+  async function deleteCloudData() {
+    const syncedApp = await renderSyncedApp({ records: [buildItem({ name: 'Boots' })] });
+    await press('Delete cloud data');
+    await press('Delete');
+    await screen.findByText('Cloud data deleted. Sync is off.');
+    return syncedApp;
+  }
+
+  it('removes the group from the server', async () => {
+    const { server } = await deleteCloudData();
+
+    expect(server.devices).toEqual([]);
+  });
+
+  it('keeps the local records', async () => {
+    const { app } = await deleteCloudData();
+
+    expect(await app.readRecords('item')).toMatchObject([{ name: 'Boots', deleted: false }]);
+  });
 });
 
 it('says when the cloud data could not be deleted', async () => {

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '../builders';
 import { renderApp } from '../renderApp';
+import { press } from '../userActions';
 
 const coat = buildItem({ name: 'Coat', price: '420', trackingMode: 'use', initialUsageCount: 56 });
 const kettle = buildItem({ name: 'Kettle', price: '40', initialUsageCount: 50 });
@@ -13,13 +14,9 @@ function openCompare(records, options) {
   return renderApp({ records, initialUrl, entitlement: 'lifetime', ...options });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function addFromSheet(name) {
-  await pressButton('Add an item to compare');
-  await pressButton(`Compare ${name}`);
+  await press('Add an item to compare');
+  await press(`Compare ${name}`);
 }
 
 it('offers only items of the same currency', async () => {
@@ -32,7 +29,7 @@ it('offers only items of the same currency', async () => {
 
 it('headlines the item with the lowest unit cost', async () => {
   await openCompare([coat, kettle]);
-  await pressButton('Compare Kettle');
+  await press('Compare Kettle');
   expect(
     screen.getByLabelText('Lowest cost per use, Kettle, $0.80 a use over 50 uses'),
   ).toBeOnTheScreen();
@@ -43,7 +40,7 @@ it.each([
   ['the large-text list', 2],
 ])('shows the six figures in %s, with the lowest unit costs marked', async (_, textScale) => {
   await openCompare([coat, kettle, sofa], { textScale });
-  await pressButton('Compare Kettle');
+  await press('Compare Kettle');
   await addFromSheet('Sofa');
   expect(screen.getAllByLabelText(/: Coat /).map(({ props }) => props['aria-label'])).toEqual([
     'Price: Coat $420; Kettle $40; Sofa $1,400',
@@ -57,16 +54,16 @@ it.each([
 
 it('takes no fifth item', async () => {
   await openCompare([coat, kettle, sofa, buildItem({ name: 'Lamp' }), buildItem({ name: 'Rug' })]);
-  await pressButton('Compare Kettle');
+  await press('Compare Kettle');
   await addFromSheet('Sofa');
   await addFromSheet('Lamp');
-  expect(screen.queryByRole('button', { name: 'Add an item to compare' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Add an item to compare' })).not.toBeOnTheScreen();
 });
 
 it('asks for a second item again after one of two is removed', async () => {
   await openCompare([coat, kettle]);
-  await pressButton('Compare Kettle');
-  await pressButton('Remove Coat');
+  await press('Compare Kettle');
+  await press('Remove Coat');
   expect(screen.getByText('Pick an item to compare it with')).toBeOnTheScreen();
 });
 

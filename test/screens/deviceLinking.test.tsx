@@ -1,20 +1,17 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { toWireRecord } from '@/sync/wireRecords';
 
 import { buildItem } from '../builders';
 import { renderSyncedApp } from '../sync/renderSyncedApp';
+import { enterText, press } from '../userActions';
 
 const FIRST_CODE = '7KQ40001';
 
 afterEach(() => jest.restoreAllMocks());
 
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitCode(code) {
-  await userEvent.paste(await screen.findByLabelText('Link code or recovery code'), code);
+  await enterText('Link code or recovery code', code);
   await press('Link this device');
 }
 

@@ -28,7 +28,7 @@ describe.each([
     await renderApp({ records: [item], initialUrl });
     await press(PURCHASE_LABEL);
     expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
-    expect(screen.queryByRole('heading', { name: 'Wellworn Plus' })).toBeNull();
+    expect(screen.queryByRole('heading', { name: 'Wellworn Plus' })).not.toBeOnTheScreen();
   });
 });
 

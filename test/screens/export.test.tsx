@@ -1,14 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '../builders';
 import { renderApp } from '../renderApp';
+import { press } from '../userActions';
 
 function openExport(records) {
   return renderApp({ records, entitlement: 'lifetime', initialUrl: 'wellworn://settings/export' });
-}
-
-async function pressExport() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Export CSV' }));
 }
 
 describe('the export screen', () => {
@@ -24,7 +21,7 @@ describe('the export screen', () => {
       locale: 'de-DE',
       initialUrl: 'wellworn://settings/export',
     });
-    await userEvent.press(await screen.findByRole('button', { name: /^(?!.*Plus).*CSV/ }));
+    await press(/^(?!.*Plus).*CSV/);
     expect(app.services.shareSheet.shareFile).toHaveBeenCalledWith({
       name: 'wellworn-2027-01-10.csv',
       mimeType: 'text/csv',
@@ -35,7 +32,7 @@ describe('the export screen', () => {
   it('says when the file could not be shared', async () => {
     const app = await openExport([buildItem()]);
     app.services.shareSheet.shareFile.mockRejectedValue(new Error('ENOSPC'));
-    await pressExport();
+    await press('Export CSV');
     expect(await screen.findByText(/The file couldn’t be shared/)).toBeOnTheScreen();
   });
 

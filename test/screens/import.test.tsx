@@ -1,17 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '../builders';
 import { pickDate, renderApp } from '../renderApp';
+import { enterText, press } from '../userActions';
 
 const WARDROBE = [
   'Item,Total Wears,Cost per Wear,Date Acquired,Cost,Repairs,Brand',
   'Boots,80,2.175,2015-01-01,80,94,Alpwerk',
   'Shirt,0,0,2020-10-22,10,0,',
 ];
-
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function pickCsv(lines, options = {}) {
   const app = await renderApp({ initialUrl: 'wellworn://settings/import', ...options });
@@ -118,7 +115,7 @@ describe('a question', () => {
   it('gives rows without a price the one that the user enters', async () => {
     const app = await pickCsv(BLANK_PRICE);
     await press('Enter a price', 'radio');
-    await userEvent.type(await screen.findByLabelText('Price'), '12,50');
+    await enterText('Price', '12,50');
     await press('Save');
     expect(await importAndRead(app, 'Import 2 items')).toContainEqual(
       expect.objectContaining({ name: 'Tent', price: '12.5' }),

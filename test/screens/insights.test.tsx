@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildItem, buildUsageRecord } from '../builders';
 import { renderApp } from '../renderApp';
+import { press } from '../userActions';
 
 const shoes = buildItem({ name: 'Shoes', category: 'Sport', purchaseDate: '2027-01-01' });
 const bike = buildItem({ name: 'Bike', category: 'Sport', price: '750', trackingMode: 'use' });
@@ -11,10 +12,6 @@ function openInsights(records) {
   return renderApp({ records, initialUrl: 'wellworn://insights' });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 it('says what to do when there are no items', async () => {
   await openInsights([]);
   expect(screen.getByText('Nothing to show yet')).toBeOnTheScreen();
@@ -22,7 +19,7 @@ it('says what to do when there are no items', async () => {
 
 it('totals the cost per day of the selected currency only', async () => {
   await openInsights([shoes, buildItem({ currency: 'EUR', price: '375' })]);
-  await userEvent.press(screen.getByRole('radio', { name: 'EUR' }));
+  await press('EUR', 'radio');
   expect(screen.getByLabelText('Cost per day: €1.00')).toBeOnTheScreen();
 });
 
@@ -49,13 +46,13 @@ it('names the worst value of a category', async () => {
 
 it('keeps a row in place when a logged use reaches its goal', async () => {
   await openInsights([{ ...bike, goalTarget: 10, initialUsageCount: 9 }]);
-  await pressButton('Log a use of Bike');
+  await press('Log a use of Bike');
   expect(screen.getByRole('button', { name: 'Bike, Goal reached' })).toBeOnTheScreen();
 });
 
 it('marks an unused item idle from today', async () => {
   const app = await openInsights([bike, lastRide]);
-  await pressButton('Mark idle: Bike');
+  await press('Mark idle: Bike');
   expect(await app.readRecords('item')).toMatchObject([
     { status: 'idle', statusDate: '2027-01-10' },
   ]);
@@ -63,8 +60,8 @@ it('marks an unused item idle from today', async () => {
 
 it('undoes marking idle, with its history entry', async () => {
   const app = await openInsights([bike, lastRide]);
-  await pressButton('Mark idle: Bike');
-  await pressButton('Undo');
+  await press('Mark idle: Bike');
+  await press('Undo');
   expect(await app.readRecords('item')).toMatchObject([{ status: 'active', statusDate: null }]);
   expect(await app.readRecords('statusEvent')).toMatchObject([{ deleted: true }]);
 });
@@ -72,6 +69,6 @@ it('undoes marking idle, with its history entry', async () => {
 it('shows the unused items beyond the first three on request', async () => {
   const fields = { trackingMode: 'use', createdAt: '2026-02-01T12:00:00.000Z' };
   await openInsights(['A', 'B', 'C', 'D'].map((name) => buildItem({ name, ...fields })));
-  await pressButton('Show all 4');
+  await press('Show all 4');
   expect(screen.getAllByRole('button', { name: /^Mark idle/ })).toHaveLength(4);
 });

@@ -26,13 +26,13 @@ const camera = buildItem({
 });
 const bike = buildItem({ name: 'Bike', price: '500', currency: 'EUR' });
 
-function getRowNames() {
+function listRowNames() {
   return screen
     .getAllByRole('button', { name: /(per day|per use|No uses yet), \d+ (days?|uses?), / })
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 
-async function search(query) {
+async function searchItems(query) {
   await press('Search items');
   await enterText('Search items', query);
 }
@@ -57,7 +57,7 @@ describe('totals', () => {
     expect(screen.getByLabelText(/^Net cost of 1 item, \$300,/)).toBeOnTheScreen();
     await press('EUR', 'radio');
     expect(screen.getByLabelText(/^Net cost of 1 item, €500,/)).toBeOnTheScreen();
-    expect(screen.queryByText(/800/)).toBeNull();
+    expect(screen.queryByText(/800/)).not.toBeOnTheScreen();
   });
 
   it('leaves ended items out of the cost per day', async () => {
@@ -81,27 +81,27 @@ describe('totals', () => {
 describe('filters and search', () => {
   it('offers only the statuses in use', async () => {
     await renderApp({ records: [laptop] });
-    expect(screen.queryByRole('checkbox', { name: 'Sold' })).toBeNull();
+    expect(screen.queryByRole('checkbox', { name: 'Sold' })).not.toBeOnTheScreen();
   });
 
   it('filters by category', async () => {
     await renderApp({ records: [coat, laptop] });
     await press('Tech', 'checkbox');
-    expect(getRowNames()).toEqual(['Laptop']);
+    expect(listRowNames()).toEqual(['Laptop']);
   });
 
   it('lists a match in another currency outside the total', async () => {
     await renderApp({ records: [laptop, bike] });
-    await search('bike');
-    expect(getRowNames()).toEqual(['Bike']);
+    await searchItems('bike');
+    expect(listRowNames()).toEqual(['Bike']);
     expect(screen.getByLabelText(/^Net cost of 0 items, \$0,/)).toBeOnTheScreen();
   });
 
   it('offers to clear a search that matches nothing', async () => {
     await renderApp({ records: [laptop] });
-    await search('zebra');
+    await searchItems('zebra');
     await press('Show all items');
-    expect(getRowNames()).toEqual(['Laptop']);
+    expect(listRowNames()).toEqual(['Laptop']);
   });
 });
 
@@ -116,7 +116,7 @@ describe('sorting', () => {
 
   it('lists per-day items, then per-use items, then those without uses', async () => {
     await renderApp({ records: [shoes, coat, laptop], preferences: { sortOrder: 'unitCost' } });
-    expect(getRowNames()).toEqual(['Laptop', 'Coat', 'Boots']);
+    expect(listRowNames()).toEqual(['Laptop', 'Coat', 'Boots']);
   });
 
   it('remembers the order after a relaunch', async () => {
@@ -124,13 +124,13 @@ describe('sorting', () => {
     await press('Sort by: Name');
     await press(/^Purchase date/, 'radio');
     await app.relaunch();
-    expect(getRowNames()).toEqual(['Laptop', 'Coat']);
+    expect(listRowNames()).toEqual(['Laptop', 'Coat']);
   });
 
   it('does not move a row when a use lowers its cost', async () => {
     await renderApp({ records: [coat, scarf], preferences: { sortOrder: 'unitCost' } });
     await press('Log a use of Coat');
-    expect(getRowNames()).toEqual(['Coat', 'Scarf']);
+    expect(listRowNames()).toEqual(['Coat', 'Scarf']);
   });
 });
 
@@ -160,7 +160,7 @@ describe('the +1 button', () => {
 
   it('is absent for an ended item', async () => {
     await renderApp({ records: [{ ...coat, status: 'retired', statusDate: '2026-06-01' }] });
-    expect(screen.queryByRole('button', { name: 'Log a use of Coat' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Log a use of Coat' })).not.toBeOnTheScreen();
   });
 });
 
@@ -191,6 +191,6 @@ describe('a wide window', () => {
     await renderApp({ records: [coat, laptop, usage], window: { width: 1024, height: 768 } });
     await press(/^Laptop,/);
     expect(screen.getByText('Thesis')).toBeOnTheScreen();
-    expect(getRowNames()).toEqual(['Coat', 'Laptop']);
+    expect(listRowNames()).toEqual(['Coat', 'Laptop']);
   });
 });

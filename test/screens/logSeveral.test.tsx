@@ -1,18 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TODAY, buildItem, buildUsageRecord } from '../builders';
 import { pickDate, renderApp } from '../renderApp';
+import { enterText, press } from '../userActions';
 
 const coat = buildItem({ name: 'Coat', category: 'Clothing', trackingMode: 'use' });
 const boots = buildItem({ name: 'Boots', category: 'Shoes', trackingMode: 'use' });
 
 function openLogSeveral(records) {
   return renderApp({ records, initialUrl: 'wellworn://log-several' });
-}
-
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 function listRowNames(options) {
@@ -33,15 +30,15 @@ it('opens with the uses of today ticked', async () => {
 
 it('keeps the rows in place after a tick', async () => {
   await openLogSeveral([coat, boots]);
-  await press('checkbox', /^Coat/);
+  await press(/^Coat/, 'checkbox');
   expect(listRowNames()).toEqual(['Boots', 'Coat']);
 });
 
 it('logs each tick on the selected day', async () => {
   const app = await openLogSeveral([coat]);
-  await press('checkbox', /^Coat/);
-  await press('radio', 'Yesterday');
-  await press('checkbox', /^Coat/);
+  await press(/^Coat/, 'checkbox');
+  await press('Yesterday', 'radio');
+  await press(/^Coat/, 'checkbox');
   expect(await app.readRecords('usageRecord')).toMatchObject([
     { date: '2027-01-10', quantity: 1 },
     { date: '2027-01-09', quantity: 1 },
@@ -51,7 +48,7 @@ it('logs each tick on the selected day', async () => {
 it('logs on a date before the last seven days', async () => {
   const app = await openLogSeveral([coat]);
   await pickDate('Used on', '2026-11-03');
-  await press('checkbox', /^Coat/);
+  await press(/^Coat/, 'checkbox');
   expect(await app.readRecords('usageRecord')).toMatchObject([{ date: '2026-11-03' }]);
 });
 
@@ -63,22 +60,22 @@ it('refuses a future date', async () => {
 
 it('offers no item on a day before its purchase', async () => {
   await openLogSeveral([{ ...coat, purchaseDate: TODAY }]);
-  await press('radio', 'Yesterday');
+  await press('Yesterday', 'radio');
   expect(screen.getByText('Nothing to log on this day')).toBeOnTheScreen();
 });
 
 it('dates a tick with the new day after midnight', async () => {
   const app = await openLogSeveral([coat]);
   await app.advanceDays(1);
-  await press('checkbox', /^Coat/);
+  await press(/^Coat/, 'checkbox');
   expect(await app.readRecords('usageRecord')).toMatchObject([{ date: '2027-01-11' }]);
 });
 
 it('keeps a tick through a search that hides its row', async () => {
   await openLogSeveral([coat, boots]);
-  await press('checkbox', /^Coat/);
-  await userEvent.type(screen.getByPlaceholderText('Search items'), 'boo');
-  await press('button', 'Clear search');
+  await press(/^Coat/, 'checkbox');
+  await enterText('Search items', 'boo');
+  await press('Clear search');
   expect(listRowNames({ checked: true })).toEqual(['Coat']);
 });
 
@@ -89,19 +86,19 @@ describe('with the keyboard open', () => {
 
   it('hides the day strip to leave room for the rows', async () => {
     await openLogSeveral([coat]);
-    expect(screen.queryByRole('radio', { name: 'Yesterday' })).toBeNull();
+    expect(screen.queryByRole('radio', { name: 'Yesterday' })).not.toBeOnTheScreen();
   });
 });
 
 it('filters by category', async () => {
   await openLogSeveral([coat, boots]);
-  await press('radio', 'Shoes');
+  await press('Shoes', 'radio');
   expect(listRowNames()).toEqual(['Boots']);
 });
 
 it('deletes a plain use when it is unticked', async () => {
   const app = await openLogSeveral([coat, buildUsageRecord(coat, { date: TODAY })]);
-  await press('checkbox', /^Coat/);
+  await press(/^Coat/, 'checkbox');
   expect(await app.readRecords('usageRecord')).toMatchObject([{ deleted: true }]);
 });
 
@@ -110,7 +107,7 @@ describe('unticking a use with a note and a quantity', () => {
 
   async function untickCoat() {
     const app = await openLogSeveral([coat, usageRecord]);
-    await press('checkbox', /^Coat/);
+    await press(/^Coat/, 'checkbox');
     return app;
   }
 
@@ -121,20 +118,20 @@ describe('unticking a use with a note and a quantity', () => {
 
   it('keeps the use when the user declines', async () => {
     const app = await untickCoat();
-    await press('button', 'Keep');
+    await press('Keep');
     expect(await app.readRecords('usageRecord')).toEqual([usageRecord]);
   });
 
   it('deletes the use when the user confirms', async () => {
     const app = await untickCoat();
-    await press('button', 'Untick and delete');
+    await press('Untick and delete');
     expect(await app.readRecords('usageRecord')).toMatchObject([{ deleted: true }]);
   });
 
   it('restores the note and the quantity on Undo', async () => {
     const app = await untickCoat();
-    await press('button', 'Untick and delete');
-    await press('button', 'Undo');
+    await press('Untick and delete');
+    await press('Undo');
     expect(await app.readRecords('usageRecord')).toMatchObject([
       { deleted: false, quantity: 3, note: 'Wedding' },
     ]);

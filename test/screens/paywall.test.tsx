@@ -89,21 +89,34 @@ describe('a purchase', () => {
     await openPaywall({ billingOutcome: 'cancel' });
     await press(PURCHASE_LABEL);
     expect(await screen.findByRole('button', { name: PURCHASE_LABEL, busy: false })).toBeEnabled();
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
-  it.each([
+  describe.each([
     ['fail', 'The purchase didn’t go through. Try again.'],
     ['offline', 'You’re offline. Connect to the internet and try again.'],
     ['unavailable', 'The store isn’t available right now. Try again later.'],
-  ])('shows an error and unlocks nothing on outcome %s', async (outcome, message) => {
-    const app = await openPaywall();
-    await findButton(PURCHASE_LABEL);
-    app.services.billing.outcome = outcome;
-    await press(PURCHASE_LABEL);
-    expect(await screen.findByRole('alert')).toHaveTextContent(message);
-    await press('Close');
-    expect(await findButton(FREE_CARD_LABEL)).toBeOnTheScreen();
+  ])('with the outcome %s', (outcome, expectedMessage) => {
+    async function attemptPurchase() {
+      const app = await openPaywall();
+      await findButton(PURCHASE_LABEL);
+      app.services.billing.outcome = outcome;
+      await press(PURCHASE_LABEL);
+      await screen.findByRole('alert');
+    }
+
+    it('names the cause', async () => {
+      await attemptPurchase();
+
+      expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    });
+
+    it('unlocks nothing', async () => {
+      await attemptPurchase();
+      await press('Close');
+
+      expect(await findButton(FREE_CARD_LABEL)).toBeOnTheScreen();
+    });
   });
 
   it('cannot be started again while it is pending', async () => {
@@ -149,7 +162,7 @@ describe('with Plus', () => {
   it('shows the current plan instead of the offer', async () => {
     await openPaywall({ entitlement: 'monthly' });
     expect(await screen.findByText('Monthly plan, paid until Feb 10, 2027')).toBeOnTheScreen();
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
   });
 
   it('links a subscription to the store account', async () => {
@@ -162,7 +175,7 @@ describe('with Plus', () => {
   it('has no subscription to manage on the lifetime plan', async () => {
     await openPaywall({ entitlement: 'lifetime' });
     await screen.findByText('You have Plus');
-    expect(screen.queryByText('Manage subscription')).toBeNull();
+    expect(screen.queryByText('Manage subscription')).not.toBeOnTheScreen();
   });
 });
 

@@ -95,7 +95,7 @@ describe('on the free tier', () => {
     await press('Add photo, Plus');
     await press('Close');
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Wool coat');
-    expect(screen.queryByText('Take a photo')).toBeNull();
+    expect(screen.queryByText('Take a photo')).not.toBeOnTheScreen();
   });
 });
 
@@ -112,7 +112,7 @@ describe('the library', () => {
     app.services.photoPicker.pickFromLibrary.mockResolvedValue(null);
     await chooseFromLibrary('Add photo');
     expect(listStoredPaths(app)).toEqual([]);
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('shows an error when the photo cannot be stored', async () => {
@@ -221,7 +221,7 @@ describe('showing a photo', () => {
     await openItemWithPhoto();
     const frame = await screen.findByRole('button', { name: VIEW_LABEL });
     fireEvent(frame.findByType(Image), 'error');
-    expect(screen.queryByRole('button', { name: VIEW_LABEL })).toBeNull();
+    expect(screen.queryByRole('button', { name: VIEW_LABEL })).not.toBeOnTheScreen();
   });
 });
 

@@ -60,7 +60,7 @@ describe('the permission', () => {
     scheduler.permission = 'granted';
     await app.setAppState('active');
     expect(scheduler.reminders).toMatchObject([{ entryId: entry.id }]);
-    expect(screen.queryByText(/^Reminders are off/)).toBeNull();
+    expect(screen.queryByText(/^Reminders are off/)).not.toBeOnTheScreen();
   });
 });
 

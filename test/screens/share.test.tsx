@@ -53,7 +53,7 @@ it('shares the text summary', async () => {
 it('includes no notes', async () => {
   await openShareScreen();
   await screen.findByRole('button', { name: 'Share image' });
-  expect(screen.queryByText(/Private/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/Private/, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 it('styles the card the same with large text in the dark theme', async () => {

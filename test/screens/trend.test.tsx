@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { TODAY, buildItem, buildUsageRecord } from '../builders';
 import { renderApp } from '../renderApp';
+import { getItemUrl, press } from '../userActions';
 
 const coat = buildItem({ price: '120', purchaseDate: '2025-06-01', trackingMode: 'use' });
 const uses = [
@@ -12,7 +13,7 @@ const uses = [
 ];
 
 function openTrend(records) {
-  const initialUrl = `wellworn://items/${coat.id}/trend`;
+  const initialUrl = `${getItemUrl(coat)}/trend`;
   return renderApp({ records, initialUrl, entitlement: 'lifetime' });
 }
 
@@ -32,7 +33,7 @@ it('summarizes the chart and its goal line in text', async () => {
 
 it('has no line for a goal in uses on the per-day chart', async () => {
   await openTrend([{ ...coat, goalTarget: 30 }, ...uses]);
-  await userEvent.press(screen.getByRole('radio', { name: 'Per day' }));
+  await press('Per day', 'radio');
   expect(screen.getByRole('slider')).toHaveAccessibleName(
     'Chart of the cost per day, from $0.54 on Jan 10, 2026 to $0.20 on Jan 10, 2027.',
   );
@@ -40,7 +41,7 @@ it('has no line for a goal in uses on the per-day chart', async () => {
 
 it('counts the uses of the chosen range', async () => {
   await openTrend([coat, ...uses]);
-  await userEvent.press(screen.getByRole('radio', { name: 'Month' }));
+  await press('Month', 'radio');
   expect(screen.getByLabelText('Uses in this period: 6')).toBeOnTheScreen();
 });
 
@@ -61,7 +62,7 @@ it('steps through the dates for a screen reader', async () => {
 
 it('starts the line once the first use is logged from the empty state', async () => {
   await openTrend([coat]);
-  await userEvent.press(screen.getByRole('button', { name: 'Log use' }));
+  await press('Log use');
   expect(screen.getByText('The line starts here. Come back to see it fall.')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { press } from '../e2e/support/userActions';
 import { defineScenes } from './support/defineScenes';
 
 const path = '/settings/backup';
@@ -23,13 +24,13 @@ async function previewBackup(context, document = backup) {
 async function restoreBackup(context, document = backup) {
   const { page, t } = context;
   await previewBackup(context, document);
-  await page.getByRole('button', { name: t('restore.confirm'), exact: true }).click();
+  await press(page, t('restore.confirm'));
   await page.getByText(t('restore.done.title')).waitFor();
 }
 
 async function restoreThenPreview(context, firstDocument) {
   await restoreBackup(context, firstDocument);
-  await context.page.getByRole('button', { name: context.t('common.close') }).click();
+  await press(context.page, context.t('common.close'));
   await previewBackup(context);
 }
 

@@ -1,3 +1,4 @@
+import { enterText, press } from '../e2e/support/userActions';
 import { defineScenes } from './support/defineScenes';
 
 const SAMPLE_LIST = { options: { data: 'sample' }, path: '/cooling-off' };
@@ -48,7 +49,7 @@ defineScenes([
         action: t('cooling.actions.skipped'),
         name: 'Leather boots',
       });
-      await page.getByRole('button', { name }).click();
+      await press(page, name);
     },
   },
   { name: 'cooling-editor', options: { data: 'empty' }, path: '/edit-entry' },
@@ -56,6 +57,6 @@ defineScenes([
     name: 'calculator',
     options: { data: 'empty' },
     path: '/calculator',
-    steps: ({ page, t }) => page.getByRole('textbox', { name: t('common.price') }).fill('90'),
+    steps: ({ page, t }) => enterText(page, t('common.price'), '90'),
   },
 ]);

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 
+import { press } from '../e2e/support/userActions';
 import { defineScenes } from './support/defineScenes';
 
 const IMPORT_PATH = '/settings/import';
@@ -15,7 +16,7 @@ async function previewFixture(context, fileName) {
 }
 
 async function openTab({ page, t }, tab) {
-  await page.getByRole('radio', { name: t(`import.review.${tab}`), exact: true }).click();
+  await press(page, t(`import.review.${tab}`), 'radio');
 }
 
 defineScenes([
@@ -71,7 +72,7 @@ defineScenes([
     steps: async (context) => {
       const { page, t } = context;
       await previewFixture(context, 'wardrobe.csv');
-      await page.getByRole('button', { name: t('import.review.submit', { count: 6 }) }).click();
+      await press(page, t('import.review.submit', { count: 6 }));
       await page.getByRole('button', { name: t('import.result.undo') }).waitFor();
     },
   },

@@ -1,18 +1,18 @@
+import { FIRST_ITEM_ID, FIRST_ITEM_PATH } from '../e2e/support/sampleData';
+import { press } from '../e2e/support/userActions';
 import { defineScenes } from './support/defineScenes';
 
-const COAT_ID = '5a3b1e00-0000-4000-8000-000000000001';
 const SAMPLE = { data: 'sample', entitlement: 'lifetime' };
 const STRESS = { data: 'stress', entitlement: 'lifetime' };
-const TREND_PATH = `/items/${COAT_ID}/trend`;
-const COMPARE_PATH = `/compare?itemId=${COAT_ID}`;
+const TREND_PATH = `${FIRST_ITEM_PATH}/trend`;
+const COMPARE_PATH = `/compare?itemId=${FIRST_ITEM_ID}`;
 
-function compareWith(secondName, ...otherNames) {
+function createComparisonSteps(secondName, ...otherNames) {
   return async ({ page, t }) => {
-    const pickItem = (name) =>
-      page.getByRole('button', { name: t('compare.addNamed', { name }) }).click();
+    const pickItem = (name) => press(page, t('compare.addNamed', { name }));
     await pickItem(secondName);
     for (const name of otherNames) {
-      await page.getByRole('button', { name: t('compare.add') }).click();
+      await press(page, t('compare.add'));
       await pickItem(name);
     }
   };
@@ -25,8 +25,8 @@ defineScenes([
     options: SAMPLE,
     path: TREND_PATH,
     steps: async ({ page, t }) => {
-      await page.getByRole('radio', { name: t('units.day.mode') }).click();
-      await page.getByRole('radio', { name: t('trend.ranges.all'), exact: true }).click();
+      await press(page, t('units.day.mode'), 'radio');
+      await press(page, t('trend.ranges.all'), 'radio');
       await page.getByRole('slider').click();
     },
   },
@@ -35,14 +35,14 @@ defineScenes([
     name: 'compare',
     options: SAMPLE,
     path: COMPARE_PATH,
-    steps: compareWith('Espresso machine', 'Camera', 'Road bike'),
+    steps: createComparisonSteps('Espresso machine', 'Camera', 'Road bike'),
   },
   { name: 'compare-picking', options: SAMPLE, path: COMPARE_PATH },
   {
     name: 'compare-stress',
     options: STRESS,
     path: COMPARE_PATH,
-    steps: compareWith('Konzertflügelstimmwerkzeugaufbewahrungskoffer'),
+    steps: createComparisonSteps('Konzertflügelstimmwerkzeugaufbewahrungskoffer'),
   },
   { name: 'insights', options: SAMPLE, path: '/insights' },
   { name: 'insights-many-items', options: { data: 'medium' }, path: '/insights' },
@@ -54,8 +54,8 @@ defineScenes([
     options: SAMPLE,
     path: '/log-several',
     steps: async ({ page, t }) => {
-      await page.getByRole('radio', { name: t('common.yesterday') }).click();
-      await page.getByRole('checkbox', { name: 'Wool coat' }).click();
+      await press(page, new RegExp(`^${t('common.yesterday')}`), 'radio');
+      await press(page, /^Wool coat,/, 'checkbox');
     },
   },
   { name: 'log-several-stress', options: STRESS, path: '/log-several' },

@@ -1,16 +1,9 @@
+import { FIRST_ITEM_PATH } from '../e2e/support/sampleData';
+import { press } from '../e2e/support/userActions';
 import { defineScenes } from './support/defineScenes';
+import { createPressSteps } from './support/steps';
 
-const FIRST_ITEM_PATH = '/items/5a3b1e00-0000-4000-8000-000000000001';
 const PLUS_OPTIONS = { data: 'sample', entitlement: 'yearly' };
-
-/** Steps that press the buttons whose labels have the translation `keys`, in order. */
-function pressButtons(...keys) {
-  return async ({ page, t }) => {
-    for (const key of keys) {
-      await page.getByRole('button', { name: t(key, { price: '$14.99' }), exact: true }).click();
-    }
-  };
-}
 
 const OPEN_CAMERA = ['detail.edit', 'photo.add', 'photo.take'];
 const TAKE_PHOTO = [...OPEN_CAMERA, 'photo.camera.shutter'];
@@ -26,32 +19,32 @@ defineScenes([
     name: 'paywall-failed',
     path: '/plus',
     options: { billing: 'fail' },
-    steps: pressButtons('plus.plans.yearly.purchase'),
+    steps: ({ page, t }) => press(page, t('plus.plans.yearly.purchase', { price: '$14.99' })),
   },
-  { name: 'paywall-nothing-to-restore', path: '/plus', steps: pressButtons('plus.restore') },
+  { name: 'paywall-nothing-to-restore', path: '/plus', steps: createPressSteps('plus.restore') },
   {
     name: 'photo-denied',
     path: FIRST_ITEM_PATH,
     options: { ...PLUS_OPTIONS, permission: 'denied' },
-    steps: pressButtons(...OPEN_CAMERA),
+    steps: createPressSteps(...OPEN_CAMERA),
   },
   {
     name: 'photo-camera',
     path: FIRST_ITEM_PATH,
     options: PLUS_OPTIONS,
-    steps: pressButtons(...OPEN_CAMERA),
+    steps: createPressSteps(...OPEN_CAMERA),
   },
   {
     name: 'photo-review',
     path: FIRST_ITEM_PATH,
     options: PLUS_OPTIONS,
-    steps: pressButtons(...TAKE_PHOTO),
+    steps: createPressSteps(...TAKE_PHOTO),
   },
   {
     name: 'photo-detail',
     path: FIRST_ITEM_PATH,
     options: PLUS_OPTIONS,
-    steps: pressButtons(...TAKE_PHOTO, 'photo.camera.use', 'common.save'),
+    steps: createPressSteps(...TAKE_PHOTO, 'photo.camera.use', 'common.save'),
   },
   { name: 'share-card', path: `${FIRST_ITEM_PATH}/share`, options: { data: 'sample' } },
   { name: 'share-card-stress', path: `${FIRST_ITEM_PATH}/share`, options: { data: 'stress' } },

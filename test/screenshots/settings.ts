@@ -1,3 +1,4 @@
+import { press, pressRow } from '../e2e/support/userActions';
 import { defineScenes } from './support/defineScenes';
 
 const SAMPLE = { data: 'sample' };
@@ -7,14 +8,14 @@ defineScenes([
   {
     name: 'settings-appearance',
     path: '/settings',
-    steps: ({ page, t }) => page.getByRole('button', { name: t('settings.appearance') }).click(),
+    steps: ({ page, t }) => pressRow(page, t('settings.appearance')),
   },
   { name: 'allowances', options: SAMPLE, path: '/settings/allowances' },
   {
     name: 'allowance-sheet',
     options: SAMPLE,
     path: '/settings/allowances',
-    steps: ({ page }) => page.getByRole('button', { name: /^USD,/ }).click(),
+    steps: ({ page }) => pressRow(page, 'USD'),
   },
   { name: 'language', path: '/settings/language' },
   { name: 'privacy', path: '/settings/privacy' },
@@ -24,7 +25,7 @@ defineScenes([
     name: 'storage-write-failure',
     options: { ...SAMPLE, storage: 'writeFailure' },
     steps: async ({ page, t }) => {
-      await page.getByRole('radio', { name: 'EUR' }).click();
+      await press(page, 'EUR', 'radio');
       await page.getByText(t('recovery.writeFailing')).waitFor();
     },
   },

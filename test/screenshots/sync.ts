@@ -1,5 +1,7 @@
 import { API_URL } from '../e2e/support/environment';
+import { enterText, press, pressRow } from '../e2e/support/userActions';
 import { defineScenes } from './support/defineScenes';
+import { createPressSteps } from './support/steps';
 
 /** A scene that starts on the Cloud sync screen after the first sync of the sample data. */
 function buildScene(name, steps) {
@@ -8,23 +10,18 @@ function buildScene(name, steps) {
     options: { data: 'sample', api: API_URL },
     path: '/settings/sync',
     async steps({ app, page, t }) {
-      const tap = (key) =>
-        page
-          .getByRole('button', { name: t(key) })
-          .last()
-          .click();
       const waitForStatus = (status) =>
         page.getByRole('heading', { name: t(`sync.status.${status}`) }).waitFor();
       await waitForStatus('upToDate');
-      await steps({ app, page, t, tap, waitForStatus });
+      await steps({ app, page, t, waitForStatus });
     },
   };
 }
 
-async function linkTablet({ page, tap }) {
+async function linkTablet({ page, t }) {
   const [response] = await Promise.all([
     page.waitForResponse((candidate) => candidate.status() === 201),
-    tap('sync.link.title'),
+    press(page, t('sync.link.title')),
   ]);
   const data = { name: 'iPad Air', linkCode: (await response.json()).code };
   await page.request.post(`${API_URL}/devices`, { data });
@@ -44,25 +41,25 @@ defineScenes([
   { name: 'sync-not-set-up', path: '/settings/sync' },
   buildScene('sync', async (context) => {
     await linkTablet(context);
-    await context.tap('common.done');
+    await press(context.page, context.t('common.done'));
   }),
-  buildScene('sync-link-code', async ({ page, tap }) => {
-    await tap('sync.link.title');
+  buildScene('sync-link-code', async ({ page, t }) => {
+    await press(page, t('sync.link.title'));
     await page.getByText(/^[0-9A-Z]{4}-[0-9A-Z]{4}$/).waitFor();
   }),
   buildScene('sync-linked', linkTablet),
-  buildScene('sync-enter-code', async ({ app, page, t, tap }) => {
-    await tap('sync.join.title');
+  buildScene('sync-enter-code', async ({ app, page, t }) => {
+    await press(page, t('sync.join.title'));
     await app.waitForIdle();
-    await page.getByRole('textbox', { name: t('sync.join.field') }).fill('7KQ4-M2');
-    await tap('sync.join.submit');
+    await enterText(page, t('sync.join.field'), '7KQ4-M2');
+    await press(page, t('sync.join.submit'));
   }),
-  buildScene('sync-recovery-code', async ({ page, t, tap }) => {
-    await tap('sync.recovery.title');
-    await tap('sync.recovery.create');
+  buildScene('sync-recovery-code', async ({ page, t }) => {
+    await pressRow(page, t('sync.recovery.title'));
+    await press(page, t('sync.recovery.create'));
     await page.getByText(t('sync.recovery.shownOnce')).waitFor();
   }),
-  buildScene('sync-delete', ({ tap }) => tap('sync.delete.action')),
+  buildScene('sync-delete', createPressSteps('sync.delete.action')),
   buildScene('sync-off', toggleSync),
   buildScene('sync-paused', async ({ page, waitForStatus }) => {
     await page.context().setOffline(true);

@@ -124,10 +124,15 @@ describe('a phone restored from a backup without its token', () => {
 });
 
 describe('a revoked token', () => {
-  it('asks for a re-link and keeps the records', async () => {
-    const phone = await launchDevice(network, [coat]);
+  it('asks for a re-link', async () => {
+    const phone = await launchDevice(network);
     await revokeAllTokens();
     expect(phone.activity.failure).toBe('unauthorized');
+  });
+
+  it('keeps the local records', async () => {
+    const phone = await launchDevice(network, [coat]);
+    await revokeAllTokens();
     expect(phone.records).toEqual([coat]);
   });
 
@@ -168,13 +173,19 @@ describe('deleting the cloud data', () => {
     expect(storedPreferences.syncEnabled).toBe(false);
   });
 
-  it('keeps the local records and uploads nothing afterwards', async () => {
+  it('keeps the local records', async () => {
+    const phone = await launchDevice(network, [coat]);
+    await phone.engine.deleteGroup();
+    await phone.relaunch();
+    expect(phone.getRecord(coat)).toEqual(coat);
+  });
+
+  it('uploads nothing afterwards', async () => {
     const phone = await launchDevice(network, [coat]);
     await phone.engine.deleteGroup();
     await phone.relaunch();
     phone.dispatch(logUsage(coat));
     await waitForSync();
-    expect(phone.getRecord(coat)).toEqual(coat);
     expect(network.server.devices).toEqual([]);
   });
 

@@ -1,18 +1,13 @@
-import { generateRecords } from '../../../dev/data/generateRecords';
-import {
-  TODAY,
-  buildCoolingEntry,
-  buildExtraCost,
-  buildItem,
-  buildUsageRecord,
-} from '../../../test/builders';
-import { openTestStore } from '../../../test/openTestStore';
-import { logUsage } from '../itemThunks';
-import { preferencesChanged } from '../preferencesSlice';
-import { recordsStored } from '../recordsSlice';
-import { listAllRecords } from '../recordsState';
-import { deleteRecord, updateRecord } from '../recordThunks';
-import { syncCheckpointChanged } from '../syncCheckpointSlice';
+import { logUsage } from '@/store/itemThunks';
+import { preferencesChanged } from '@/store/preferencesSlice';
+import { recordsStored } from '@/store/recordsSlice';
+import { listAllRecords } from '@/store/recordsState';
+import { deleteRecord, updateRecord } from '@/store/recordThunks';
+import { syncCheckpointChanged } from '@/store/syncCheckpointSlice';
+
+import { generateRecords } from '../../dev/data/generateRecords';
+import { TODAY, buildCoolingEntry, buildExtraCost, buildItem, buildUsageRecord } from '../builders';
+import { openTestStore } from '../openTestStore';
 
 const item = buildItem();
 const buildUses = (length, overrides) =>
