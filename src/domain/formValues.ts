@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import { parseCount } from './counts';
 import { parseAmount, type AmountContext } from './money';
 import type { Amount } from './records';
@@ -14,4 +16,14 @@ export function readCount(text: string, locale: string): number {
   const count = parseCount(text, locale);
   if (count === null) throw new Error('Count text was not validated');
   return count;
+}
+
+/** Returns `storedAmount` when `text` has its value: `118.5` for `118.50` would count as an edit. */
+export function readEditedAmount(
+  text: string,
+  context: AmountContext,
+  storedAmount: Amount | undefined,
+): Amount {
+  const amount = readAmount(text, context);
+  return storedAmount !== undefined && Big(storedAmount).eq(amount) ? storedAmount : amount;
 }

@@ -1,4 +1,9 @@
-import { applyRecordChanges, buildNewRecord, type RecordChanges } from '@/domain/recordChanges';
+import {
+  applyRecordChanges,
+  buildNewRecord,
+  pickChangedFields,
+  type RecordChanges,
+} from '@/domain/recordChanges';
 import type { AppRecord, RecordFields, RecordOfType, RecordType } from '@/domain/records';
 
 import { recordsStored } from './recordsSlice';
@@ -16,10 +21,7 @@ export function createRecord<Type extends RecordType>(
   };
 }
 
-/**
- * Applies `changes` to the stored version of each record, which may be newer than the given one.
- * A form passes only the fields that the user changed, so it never reverts a synced change.
- */
+/** Applies `changes` to the stored version of each record, which may be newer than the given one. */
 export function updateRecords<R extends AppRecord>(
   records: readonly R[],
   changes: RecordChanges<R>,
@@ -39,6 +41,18 @@ export function updateRecords<R extends AppRecord>(
 
 export function updateRecord<R extends AppRecord>(record: R, changes: RecordChanges<R>): AppThunk {
   return updateRecords([record], changes);
+}
+
+/**
+ * Saves a form that was opened on `original`. Only the fields that the user changed are written,
+ * so a synced change is never reverted. A deletion that synced meanwhile is undone.
+ */
+export function saveEditedRecord<R extends AppRecord>(
+  original: R,
+  fields: RecordChanges<R>,
+): AppThunk {
+  const changes = pickChangedFields(original, fields) as RecordChanges<R>;
+  return updateRecord(original, { ...changes, deleted: false });
 }
 
 /** Writes the record's tombstone. An item's child records are hidden with it, not deleted. */

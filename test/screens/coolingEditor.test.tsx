@@ -85,6 +85,15 @@ describe('an existing entry', () => {
     ]);
   });
 
+  it('writes nothing when nothing changed', async () => {
+    const entry = buildCoolingEntry({ price: '118.50' });
+    const app = await editEntry(entry);
+
+    await press('Save');
+
+    expect(await app.readRecords('coolingEntry')).toEqual([entry]);
+  });
+
   it('leaves the list when deleted', async () => {
     await editEntry(buildCoolingEntry());
     await press('Delete entry');

@@ -62,7 +62,7 @@ describe('uses', () => {
       buildUsageRecord(coat, { date: `2027-01-0${day}` }),
     );
     await openDetail(coat, usageRecords);
-    expect(screen.queryByText('Fri, Jan 1')).toBeNull();
+    expect(screen.queryByText('Fri, Jan 1')).not.toBeOnTheScreen();
     await press('See all');
     expect(await screen.findByText('Fri, Jan 1')).toBeOnTheScreen();
   });
@@ -92,6 +92,16 @@ describe('net cost', () => {
     await enterText('Amount', '15');
     await press('Save');
     expect(await screen.findByLabelText('Net cost: $135')).toBeOnTheScreen();
+  });
+
+  it('writes nothing when an extra cost is saved unchanged', async () => {
+    const extraCost = buildExtraCost(coat, { amount: '9.50' });
+    const app = await openDetail(coat, [extraCost]);
+
+    await press('Jan 5, 2027, $9.50');
+    await press('Save');
+
+    expect(await app.readRecords('extraCost')).toEqual([extraCost]);
   });
 
   it('drops a deleted extra cost', async () => {

@@ -9,7 +9,7 @@ import { playSuccessHaptic } from '@/components/haptics';
 import { FormSheet } from '@/components/sheet/FormSheet';
 import { toAmountText } from '@/domain/money';
 import type { CurrencyCode } from '@/domain/records';
-import { readAmount } from '@/domain/formValues';
+import { readEditedAmount } from '@/domain/formValues';
 import { defineField, validateAmount } from '@/domain/validation';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -28,7 +28,9 @@ export function AllowanceSheet({ currency, onClose }: AllowanceSheetProps): Reac
   const allowance = useAppSelector((state) => selectAllowanceAmount(state, currency));
 
   function saveAllowance(values: { amount: string }): void {
-    dispatch(setAllowance(currency, readAmount(values.amount, context)));
+    dispatch(
+      setAllowance(currency, readEditedAmount(values.amount, context, allowance ?? undefined)),
+    );
     playSuccessHaptic();
     onClose();
   }

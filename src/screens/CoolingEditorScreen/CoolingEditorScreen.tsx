@@ -10,7 +10,6 @@ import { playSuccessHaptic } from '@/components/haptics';
 import { MissingRecordScreen } from '@/components/screen/MissingRecordScreen';
 import { Screen } from '@/components/screen/Screen';
 import { TopBar } from '@/components/screen/TopBar';
-import { pickChangedFields } from '@/domain/recordChanges';
 import { useReminderActions } from '@/hooks/useReminderActions';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
@@ -20,7 +19,7 @@ import { DeleteButton } from '@/screens/ItemEditorScreen/DeleteButton';
 import { selectCoolingEntry } from '@/store/coolingSelectors';
 import { addCoolingEntry } from '@/store/coolingThunks';
 import { useAppStore } from '@/store/hooks';
-import { updateRecord } from '@/store/recordThunks';
+import { saveEditedRecord } from '@/store/recordThunks';
 
 import {
   buildEntrySchema,
@@ -60,8 +59,7 @@ export function CoolingEditorScreen({
     const fields = toEntryFields(values, context);
     playSuccessHaptic();
     if (entry) {
-      // `deleted` is reset because another device may have deleted the entry meanwhile.
-      store.dispatch(updateRecord(entry, { ...pickChangedFields(entry, fields), deleted: false }));
+      store.dispatch(saveEditedRecord(entry, fields));
       navigation.goBack();
       return;
     }

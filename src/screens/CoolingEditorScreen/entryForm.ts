@@ -3,7 +3,7 @@ import { object, type AnyObjectSchema } from 'yup';
 import { DEFAULT_WAIT_DAYS, WAIT_DAY_RANGE } from '@/domain/coolingOff';
 import { isCurrencyCode } from '@/domain/currencies';
 import { addDays } from '@/domain/dates';
-import { readAmount, readCount } from '@/domain/formValues';
+import { readCount, readEditedAmount } from '@/domain/formValues';
 import { LIMITS } from '@/domain/limits';
 import { parseAmount, toAmountText } from '@/domain/money';
 import type { CalendarDate, CoolingEntry, CurrencyCode } from '@/domain/records';
@@ -91,7 +91,7 @@ export function toEntryFields(
   const waitDays = readCount(values.waitDays, locale);
   return {
     name: values.name.trim(),
-    price: readAmount(values.price, { locale, currency: values.currency }),
+    price: readEditedAmount(values.price, { locale, currency: values.currency }, entry?.price),
     currency: values.currency,
     addedAt: entry?.addedAt ?? today,
     waitDays,

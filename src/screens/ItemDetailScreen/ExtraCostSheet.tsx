@@ -10,18 +10,17 @@ import { TextField } from '@/components/form/TextField';
 import { playSuccessHaptic } from '@/components/haptics';
 import { FormSheet } from '@/components/sheet/FormSheet';
 import { validateDateSincePurchase } from '@/domain/dateRules';
-import { readAmount } from '@/domain/formValues';
+import { readEditedAmount } from '@/domain/formValues';
 import { getLatestUsageDate } from '@/domain/items';
 import { LIMITS } from '@/domain/limits';
 import { toAmountText } from '@/domain/money';
-import { pickChangedFields } from '@/domain/recordChanges';
 import type { ExtraCost, Item } from '@/domain/records';
 import { defineField, toOptionalText, validateAmount, validateText } from '@/domain/validation';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useAppDispatch } from '@/store/hooks';
-import { createRecord, updateRecord } from '@/store/recordThunks';
+import { createRecord, saveEditedRecord } from '@/store/recordThunks';
 
 interface ExtraCostSheetProps {
   item: Item;
@@ -51,8 +50,12 @@ export function ExtraCostSheet({ item, extraCost, onClose }: ExtraCostSheetProps
   });
 
   function saveExtraCost({ amount, note, date }: typeof initialValues): void {
-    const fields = { amount: readAmount(amount, amountContext), note: toOptionalText(note), date };
-    if (extraCost) dispatch(updateRecord(extraCost, pickChangedFields(extraCost, fields)));
+    const fields = {
+      amount: readEditedAmount(amount, amountContext, extraCost?.amount),
+      note: toOptionalText(note),
+      date,
+    };
+    if (extraCost) dispatch(saveEditedRecord(extraCost, fields));
     else dispatch(createRecord('extraCost', { itemId: item.id, ...fields }));
     playSuccessHaptic();
     onClose();

@@ -12,7 +12,6 @@ import { validateUsageDate } from '@/domain/dateRules';
 import { readCount } from '@/domain/formValues';
 import { getLatestUsageDate } from '@/domain/items';
 import { LIMITS } from '@/domain/limits';
-import { pickChangedFields } from '@/domain/recordChanges';
 import type { Item, UsageRecord } from '@/domain/records';
 import {
   defineField,
@@ -26,7 +25,7 @@ import { useLogUse } from '@/hooks/useLogUse';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useAppDispatch } from '@/store/hooks';
-import { updateRecord } from '@/store/recordThunks';
+import { saveEditedRecord } from '@/store/recordThunks';
 
 interface UsageSheetProps {
   item: Item;
@@ -66,7 +65,7 @@ export function UsageSheet({ item, usageRecord, onClose }: UsageSheetProps): Rea
       note: toOptionalText(note),
     };
     if (usageRecord) {
-      dispatch(updateRecord(usageRecord, pickChangedFields(usageRecord, fields)));
+      dispatch(saveEditedRecord(usageRecord, fields));
       playSuccessHaptic();
     } else {
       logUse(item, fields);

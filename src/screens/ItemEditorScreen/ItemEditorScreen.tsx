@@ -10,7 +10,6 @@ import { MissingRecordScreen } from '@/components/screen/MissingRecordScreen';
 import { Screen } from '@/components/screen/Screen';
 import { TopBar } from '@/components/screen/TopBar';
 import { getDateRange } from '@/domain/dates';
-import { pickChangedFields } from '@/domain/recordChanges';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/LocaleProvider';
@@ -19,7 +18,7 @@ import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectExtraCosts, selectItem, selectUsageRecords } from '@/store/itemSelectors';
 import { addItem } from '@/store/itemThunks';
 import { preferencesChanged } from '@/store/preferencesSlice';
-import { updateRecord } from '@/store/recordThunks';
+import { saveEditedRecord } from '@/store/recordThunks';
 
 import { DeleteButton } from './DeleteButton';
 import { buildItemSchema, getInitialValues, toItemFields, type ItemFormValues } from './itemForm';
@@ -52,8 +51,7 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
   function saveItem(values: ItemFormValues): void {
     const fields = toItemFields(values, context);
     if (item) {
-      // `deleted` is reset because another device may have deleted the item meanwhile.
-      store.dispatch(updateRecord(item, { ...pickChangedFields(item, fields), deleted: false }));
+      store.dispatch(saveEditedRecord(item, fields));
     } else {
       store.dispatch(addItem(fields));
     }

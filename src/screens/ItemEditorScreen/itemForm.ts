@@ -4,7 +4,7 @@ import { calculateNetCost } from '@/domain/costs';
 import { parseCount } from '@/domain/counts';
 import { validateChangedPurchaseDate } from '@/domain/dateRules';
 import type { DateRange } from '@/domain/dates';
-import { readAmount, readCount } from '@/domain/formValues';
+import { readAmount, readCount, readEditedAmount } from '@/domain/formValues';
 import { calculateGoalTarget } from '@/domain/goals';
 import type { ItemFields } from '@/domain/items';
 import { LIMITS } from '@/domain/limits';
@@ -156,11 +156,9 @@ export type EditedItemFields = Omit<
 export function toItemFields(values: ItemFormValues, context: ItemFormContext): EditedItemFields {
   const { item, locale } = context;
   const amountContext = { locale, currency: values.currency };
-  // `118.50` would be read back as `118.5`, which would count as an edit.
-  const isPriceUnchanged = item && values.price === toAmountText(item.price, amountContext);
   return {
     name: values.name.trim(),
-    price: isPriceUnchanged ? item.price : readAmount(values.price, amountContext),
+    price: readEditedAmount(values.price, amountContext, item?.price),
     currency: values.currency,
     purchaseDate: values.purchaseDate,
     trackingMode: values.trackingMode,
