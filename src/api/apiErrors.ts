@@ -37,7 +37,7 @@ export function getRefusedIndexes(error: unknown): Set<number> {
   return new Set(fieldErrors.flatMap(({ index }) => (index === null ? [] : [index])));
 }
 
-/** A rejection handler for calls whose work is moot once the token is revoked. */
+/** A rejection handler for calls that are unnecessary once the token is revoked. */
 export function ignoreUnauthorizedError(error: unknown): undefined {
   if (!isUnauthorizedError(error)) throw error;
 }

@@ -1,7 +1,8 @@
 import type { Item } from './records';
 import { normalizeSearchText } from './search';
 
-export const CATEGORY_COLOR_COUNT = 5;
+const CATEGORY_COLOR_COUNT = 5;
+const UNCATEGORIZED_COLOR_INDEX = 2;
 
 /** The icons that the editor offers, named as in Material Design Icons. */
 export const ITEM_ICONS = [
@@ -96,8 +97,9 @@ const stylesByName = new Map<string, CategoryStyle>(
 /** An unknown category gets a colour derived from its name, the same on every device. */
 export function getCategoryStyle(category: string | null): CategoryStyle {
   const name = normalizeSearchText(category ?? '');
-  const characterSum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 2);
-  return stylesByName.get(name) ?? { icon: 'tag', colorIndex: characterSum % CATEGORY_COLOR_COUNT };
+  const characterSum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const colorIndex = (UNCATEGORIZED_COLOR_INDEX + characterSum) % CATEGORY_COLOR_COUNT;
+  return stylesByName.get(name) ?? { icon: 'tag', colorIndex };
 }
 
 /** The item's own icon when this version has it, otherwise its category's. */

@@ -1,4 +1,5 @@
 import { getUnitCost, type ItemSummary } from './costs';
+import { groupBy } from './groupBy';
 import { roundUnitCost } from './money';
 import type { TrackingMode } from './records';
 
@@ -24,10 +25,10 @@ export function listComparisonCandidates(
 ): ItemSummary[] {
   const firstItem = compared[0]?.item;
   if (!firstItem) {
-    const counts = new Map<string, number>();
-    for (const { item } of summaries)
-      counts.set(item.currency, (counts.get(item.currency) ?? 0) + 1);
-    return summaries.filter(({ item }) => (counts.get(item.currency) ?? 0) >= MIN_COMPARED_COUNT);
+    const currencyGroups = groupBy(summaries, ({ item }) => item.currency);
+    return summaries.filter(
+      ({ item }) => (currencyGroups.get(item.currency)?.length ?? 0) >= MIN_COMPARED_COUNT,
+    );
   }
   const candidates = summaries.filter(
     (summary) => summary.item.currency === firstItem.currency && !compared.includes(summary),

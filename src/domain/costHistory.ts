@@ -1,5 +1,6 @@
-import { calculateNetCost, countOwnedDays, type ItemCostsInput } from './costs';
+import { calculateNetCost, countOwnedDays, sumExtraCosts, type ItemCostsInput } from './costs';
 import { addDays, countDaysBetween, toCalendarDate } from './dates';
+import { groupBy } from './groupBy';
 import { getLatestUsageDate } from './items';
 import { divideAmount, sumAmounts } from './money';
 import type { Amount, CalendarDate, Item, TrackingMode } from './records';
@@ -58,17 +59,12 @@ function accumulateNetCosts(
   dayCount: number,
   getDayIndex: DayIndexLookup,
 ): Amount[] {
-  const amountsByDayIndex = new Map<number, Amount[]>();
-  for (const { date, amount, deleted } of extraCosts) {
-    const dayIndex = getDayIndex(date);
-    const amounts = amountsByDayIndex.get(dayIndex) ?? [];
-    if (!deleted) amountsByDayIndex.set(dayIndex, [...amounts, amount]);
-  }
+  const costsByDayIndex = groupBy(extraCosts, ({ date }) => getDayIndex(date));
 
   let grossCost = item.price;
   const grossCosts = Array.from({ length: dayCount - 1 }, (_, dayIndex) => {
-    const amounts = amountsByDayIndex.get(dayIndex);
-    if (amounts) grossCost = sumAmounts([grossCost, ...amounts]);
+    const dayCosts = costsByDayIndex.get(dayIndex);
+    if (dayCosts) grossCost = sumAmounts([grossCost, sumExtraCosts(dayCosts)]);
     return grossCost;
   });
   return [...grossCosts, calculateNetCost(item, extraCosts)];

@@ -95,6 +95,10 @@ export function getUnitCount(costs: ItemCosts, mode: TrackingMode): number {
   return mode === 'day' ? costs.dayCount : costs.usageCount;
 }
 
+export function isOwned({ item }: ItemSummary): boolean {
+  return !isEndStatus(item.status);
+}
+
 // Logging a use creates a new list of summaries but changes neither of these totals.
 const sumNetCostAmounts = createMemoizedSum();
 const sumCostPerDayAmounts = createMemoizedSum();
@@ -106,8 +110,7 @@ export function sumNetCosts(summaries: readonly ItemSummary[]): Amount {
 
 /** The cost per day of the active and idle items. `summaries` must share one currency. */
 export function sumOwnedCostPerDay(summaries: readonly ItemSummary[]): Amount {
-  const ownedSummaries = summaries.filter(({ item }) => !isEndStatus(item.status));
-  return sumCostPerDayAmounts(ownedSummaries.map(({ costs }) => costs.costPerDay));
+  return sumCostPerDayAmounts(summaries.filter(isOwned).map(({ costs }) => costs.costPerDay));
 }
 
 /** The prices of the `currency` items bought in the month of `today`. */

@@ -1,7 +1,6 @@
 import type { Timestamp } from './records';
 
-export const PLAN_IDS = ['monthly', 'yearly', 'lifetime'] as const;
-export type PlanId = (typeof PLAN_IDS)[number];
+export type PlanId = 'monthly' | 'yearly' | 'lifetime';
 
 export interface Entitlement {
   tier: 'free' | PlanId;

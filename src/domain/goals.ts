@@ -30,12 +30,12 @@ export function calculateGoalProgress(
 
   const count = getUnitCount(costs, item.trackingMode);
   const remainingCount = Math.max(0, target - count);
-  const remainingDays = Math.ceil((remainingCount * costs.dayCount) / count);
+  const remainingDayCount = Math.ceil((remainingCount * costs.dayCount) / count);
   const hasForecast =
     remainingCount > 0 &&
     count > 0 &&
     !isEndStatus(item.status) &&
-    remainingDays <= countDaysBetween(today, LIMITS.latestDate);
+    remainingDayCount <= countDaysBetween(today, LIMITS.latestDate);
 
   return {
     target,
@@ -44,7 +44,7 @@ export function calculateGoalProgress(
     ratio: Math.min(1, count / target),
     isReached: remainingCount === 0,
     targetCost: divideAmount(costs.netCost, target),
-    forecastDate: hasForecast ? addDays(today, remainingDays) : null,
+    forecastDate: hasForecast ? addDays(today, remainingDayCount) : null,
   };
 }
 

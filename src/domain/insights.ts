@@ -1,13 +1,8 @@
-import { getUnitCost, getUnitCount, type ItemSummary } from './costs';
+import { getUnitCost, getUnitCount, isOwned, type ItemSummary } from './costs';
 import { addDays, compareDates, toCalendarDate } from './dates';
+import { groupBy } from './groupBy';
 import { isZeroAmount, sumAmounts } from './money';
-import {
-  TRACKING_MODES,
-  isEndStatus,
-  type Amount,
-  type CalendarDate,
-  type TrackingMode,
-} from './records';
+import { TRACKING_MODES, type Amount, type CalendarDate, type TrackingMode } from './records';
 
 // Every `summaries` parameter in this file holds items of one currency.
 
@@ -32,22 +27,12 @@ export interface ValueRanking {
   worst: ItemSummary;
 }
 
-function isOwned({ item }: ItemSummary): boolean {
-  return !isEndStatus(item.status);
-}
-
 function sumCostPerDay(summaries: readonly ItemSummary[]): Amount {
   return sumAmounts(summaries.map(({ costs }) => costs.costPerDay));
 }
 
 function groupByCategory(summaries: readonly ItemSummary[]): [string | null, ItemSummary[]][] {
-  const groups = new Map<string | null, ItemSummary[]>();
-  for (const summary of summaries) {
-    const group = groups.get(summary.item.category) ?? [];
-    group.push(summary);
-    groups.set(summary.item.category, group);
-  }
-  return [...groups];
+  return [...groupBy(summaries, ({ item }) => item.category)];
 }
 
 /** The cost per day of the active and idle items of each category, highest first. */

@@ -13,3 +13,8 @@ export const LIMITS = {
   earliestDate: '1900-01-01',
   latestDate: '2199-12-31',
 } as const;
+
+/** The first `maximumLength` code points of `text`. */
+export function truncateText(text: string, maximumLength: number): string {
+  return text.length <= maximumLength ? text : [...text].slice(0, maximumLength).join('');
+}

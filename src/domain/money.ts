@@ -15,8 +15,8 @@ export interface AmountContext {
   currency: CurrencyCode;
 }
 
-/** Symbols in everyday use that `Intl` does not write. */
-const EVERYDAY_SYMBOLS: Record<CurrencyCode, string> = { CNY: '元', JPY: '円', TWD: '元' };
+/** Commonly typed symbols that `Intl` does not write. */
+const COLLOQUIAL_SYMBOLS: Record<CurrencyCode, string> = { CNY: '元', JPY: '円', TWD: '元' };
 
 /** Removes the code or a symbol of `currency` from the start or the end of `text`. */
 function removeCurrencySymbol(text: string, { locale, currency }: AmountContext): string {
@@ -24,7 +24,7 @@ function removeCurrencySymbol(text: string, { locale, currency }: AmountContext)
   const narrowSymbol = getCurrencyAffix(locale, currency, 'narrowSymbol').text;
   const symbols = [
     currency,
-    EVERYDAY_SYMBOLS[currency] ?? currency,
+    COLLOQUIAL_SYMBOLS[currency] ?? currency,
     getCurrencyAffix(locale, currency, 'name').text,
     getCurrencyAffix(locale, currency).text,
     getCurrencyAffix('en', currency).text,

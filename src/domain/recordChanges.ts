@@ -3,7 +3,7 @@ import type { AppRecord, RecordFields, RecordOfType, RecordType, Timestamp } fro
 export type RecordChanges<R extends AppRecord> = Partial<RecordFields<R>> & { deleted?: boolean };
 
 /** Fields that are stored with a record but never leave the device. */
-export const DEVICE_LOCAL_FIELDS: readonly string[] = ['isDirty', 'photoPath'];
+const DEVICE_LOCAL_FIELDS: readonly string[] = ['isDirty', 'photoPath'];
 
 export function buildNewRecord<Type extends RecordType>(
   type: Type,
@@ -28,7 +28,7 @@ export function pickChangedFields<Values extends object>(
 }
 
 /** Always later than `previous`, so that an edit beats its base version under any clock skew. */
-export function getNextTimestamp(previous: Timestamp, now: Date): Timestamp {
+function getNextTimestamp(previous: Timestamp, now: Date): Timestamp {
   return new Date(Math.max(now.getTime(), Date.parse(previous) + 1)).toISOString();
 }
 

@@ -81,6 +81,13 @@ export function validateAmount(text: string, context: AmountContext): Validation
   return { code: maximum === 0 ? 'noDecimals' : error, currency: context.currency, maximum };
 }
 
+/** The schema of a price in the currency that the form's `currency` field holds. */
+export function definePriceField(locale: string): StringSchema {
+  return defineField<{ currency: CurrencyCode }>((text, { currency }) =>
+    validateAmount(text, { locale, currency }),
+  );
+}
+
 export function validateCount(
   text: string,
   locale: string,

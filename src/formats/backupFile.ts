@@ -42,8 +42,9 @@ function findRecordError(records: readonly unknown[]): BackupError | null {
     if (field !== null) return { code: 'invalidRecord', recordIndex, field };
 
     const { type, id } = records[recordIndex] as BackupRecord;
-    const isDuplicate = recordKeys.add(type + id).size === recordIndex;
-    if (isDuplicate) return { code: 'invalidRecord', recordIndex, field: 'id' };
+    const recordKey = type + id;
+    if (recordKeys.has(recordKey)) return { code: 'invalidRecord', recordIndex, field: 'id' };
+    recordKeys.add(recordKey);
   }
   return null;
 }

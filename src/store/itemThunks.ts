@@ -10,7 +10,7 @@ import { pickChangedFields } from '@/domain/recordChanges';
 import type { Item, UsageRecord } from '@/domain/records';
 
 import { selectStatusEvents } from './itemSelectors';
-import { createRecord, updateRecord } from './recordThunks';
+import { createRecord, deleteRecord, updateRecord } from './recordThunks';
 import type { AppThunk } from './rootReducer';
 
 export function addItem(fields: NewItemFields): AppThunk<Item> {
@@ -45,5 +45,18 @@ export function changeItemStatus(item: Item, change: StatusChange): AppThunk {
     } else {
       dispatch(createRecord('statusEvent', { itemId: item.id, ...eventFields }));
     }
+  };
+}
+
+/** Marks an active item idle from today. Returns a function that undoes it, history included. */
+export function markItemIdle(item: Item): AppThunk<() => void> {
+  return (dispatch, getState, { clock }) => {
+    const date = getLatestUsageDate(item, toCalendarDate(clock.now()));
+    dispatch(changeItemStatus(item, { status: 'idle', date, proceeds: null }));
+    const [idleEvent] = selectStatusEvents(getState(), item.id).slice(-1);
+    return () => {
+      dispatch(updateRecord(item, { status: item.status, statusDate: item.statusDate }));
+      if (idleEvent) dispatch(deleteRecord(idleEvent));
+    };
   };
 }

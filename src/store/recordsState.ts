@@ -8,7 +8,7 @@ import {
   type RootRecord,
 } from '@/domain/records';
 
-export const PAGE_SIZE = 100;
+const PAGE_SIZE = 100;
 
 /** One item's records of one type. Each page is one storage value; no record changes page. */
 export type Pages<R extends ChildRecord = ChildRecord> = readonly (readonly R[])[];
@@ -71,7 +71,9 @@ function upsertChildRecords(
 export function upsertRecords(state: RecordsState, records: readonly AppRecord[]): RecordsState {
   let nextState = state;
   for (const type of ROOT_RECORD_TYPES) {
-    const entries = records.filter((record) => record.type === type).map((r) => [r.id, r]);
+    const entries = records
+      .filter((record) => record.type === type)
+      .map((record) => [record.id, record]);
     if (entries.length === 0) continue;
     nextState = { ...nextState, [type]: { ...state[type], ...Object.fromEntries(entries) } };
   }
@@ -95,7 +97,8 @@ export function createRecordLookup(
   function findChildRecord({ type, itemId, id }: ChildRecord): ChildRecord | undefined {
     const pages: Pages | undefined = state[type][itemId];
     if (!pages) return undefined;
-    const index = indexesByPages.get(pages) ?? new Map(pages.flat().map((r) => [r.id, r]));
+    const index =
+      indexesByPages.get(pages) ?? new Map(pages.flat().map((record) => [record.id, record]));
     indexesByPages.set(pages, index);
     return index.get(id);
   }

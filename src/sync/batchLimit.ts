@@ -2,7 +2,7 @@ import { REQUEST_TIMEOUT_MS } from '@/api/apiClient';
 import { isOversizedRequestError } from '@/api/apiErrors';
 import type { Clock } from '@/services/types';
 
-/** A request this fast would still beat the timeout at twice the size. */
+/** A request this fast would finish within the timeout at twice the size. */
 const FAST_REQUEST_MS = REQUEST_TIMEOUT_MS / 4;
 
 /** The number of records per request. It halves after a timeout and doubles on a fast link. */

@@ -1,12 +1,13 @@
 import { createApiClient, registerDevice } from '@/api/apiClient';
 import { ignoreUnauthorizedError } from '@/api/apiErrors';
 import type { DeviceCredentials } from '@/api/types';
+import { truncateText } from '@/domain/limits';
 
 import type { SyncSession } from './syncSession';
 
 const MAX_DEVICE_NAME_LENGTH = 80;
 
-/** The token storage's one value. One write replaces it, so a kill cannot split a link. */
+/** The token storage's one value. A single write replaces it, so a change of group is atomic. */
 export interface Credentials {
   device: DeviceCredentials;
   /** This device's identities in groups that it left, until they are revoked. */
@@ -32,7 +33,7 @@ export async function createCredentials(
   session: SyncSession,
   { linkCode, formerDevices }: { linkCode?: string; formerDevices: DeviceCredentials[] },
 ): Promise<Credentials> {
-  const name = [...session.deviceName].slice(0, MAX_DEVICE_NAME_LENGTH).join('');
+  const name = truncateText(session.deviceName, MAX_DEVICE_NAME_LENGTH);
   const device = await registerDevice({ baseUrl: session.baseUrl }, { name, linkCode });
   const credentials = { device, formerDevices };
   await session.tokenStorage.write(JSON.stringify(credentials));

@@ -9,7 +9,7 @@ import type { SyncSession } from './syncSession';
 const CYCLE_QUERY_KEY = ['sync', 'cycle'];
 
 export interface CycleScheduler {
-  /** Starts a cycle now, even during a backoff delay, or after the running one if it must. */
+  /** Starts a cycle, even during a backoff delay. A running cycle repeats if its pull has begun. */
   requestCycle(): void;
   /** Aborts the running cycle and its retries. */
   cancelCycle(): void;

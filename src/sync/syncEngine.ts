@@ -10,7 +10,7 @@ import { deleteSyncGroup, joinSyncGroup, leaveSyncGroup, startSyncGroup } from '
 import { createSyncSession, type SyncDependencies, type SyncSession } from './syncSession';
 
 /** Writes within this delay share one push. */
-export const LOCAL_WRITE_DELAY_MS = 400;
+const LOCAL_WRITE_DELAY_MS = 400;
 
 export interface SyncEngineOptions extends SyncDependencies {
   networkStatus: NetworkStatus;

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { AppState, Dimensions, Linking } from 'react-native';
 
-export const PHONE_WINDOW = { width: 390, height: 844 };
+const PHONE_WINDOW = { width: 390, height: 844 };
 
 /** Replaces the inert mock of `addEventListener` on `module`, and returns an emit function. */
 function connectEmitter(module, eventName) {

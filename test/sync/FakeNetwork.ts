@@ -13,7 +13,7 @@ export function createTimeoutError() {
 }
 
 /** One device's route to the server. It is also that device's `NetworkStatus`. */
-export class FakeConnection {
+class FakeConnection {
   /** Every request attempted, as `{ method, path, token, query, body }`. */
   requests = [];
   isOnline = true;

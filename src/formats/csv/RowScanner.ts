@@ -1,3 +1,4 @@
+import { truncateText } from '@/domain/limits';
 import type { CurrencyCode } from '@/domain/records';
 
 import { isPlaceholder } from './cellKeywords';
@@ -9,11 +10,6 @@ import {
   type ProblemSeverity,
   type RowProblem,
 } from './importTypes';
-
-/** The first `maximum` code points of `text`. */
-export function truncateText(text: string, maximum: number): string {
-  return text.length <= maximum ? text : [...text].slice(0, maximum).join('');
-}
 
 /** Reads the cells of one row, and collects its problems and the lines for its notes. */
 export class RowScanner {

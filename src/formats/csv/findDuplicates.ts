@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/groupBy';
 import type { Amount, CalendarDate, CurrencyCode, Item } from '@/domain/records';
 import { normalizeSearchText } from '@/domain/search';
 
@@ -10,7 +11,7 @@ interface Identity {
   purchaseDate: CalendarDate | null;
 }
 
-// Complete rows choose first, so that a row with blanks cannot take another row's item.
+// Complete rows are matched first, so that a row with blanks never matches another row's item.
 const MATCH_PASSES = [
   { hasPrice: true, hasDate: true },
   { hasPrice: true, hasDate: false },
@@ -53,13 +54,7 @@ export function findDuplicateRows(
     );
     if (passRows.length === 0) continue;
 
-    const itemsByKey = new Map<string, Item[]>();
-    for (const item of unmatchedItems) {
-      const key = toMatchKey(item, pass);
-      const equalItems = itemsByKey.get(key) ?? [];
-      equalItems.push(item);
-      itemsByKey.set(key, equalItems);
-    }
+    const itemsByKey = groupBy(unmatchedItems, (item) => toMatchKey(item, pass));
     for (const row of passRows) {
       const item = itemsByKey.get(toMatchKey(row.values, pass))?.pop();
       if (!item) continue;

@@ -61,7 +61,7 @@ export interface ImportOptions {
 }
 
 /** The causes that `ImportOptions.ignoresInvalidCells` resolves. */
-export const INVALID_CELL_CODES = [
+const INVALID_CELL_CODES = [
   'notNumber',
   'negative',
   'tooLarge',

@@ -19,6 +19,7 @@ import type {
   ImportOptions,
 } from './importTypes';
 import {
+  MIN_WHOLE_MATCH_SCORE,
   isComputedHeader,
   isIgnoredHeader,
   isSaleHeader,
@@ -30,8 +31,8 @@ import { parseNumber, splitNumberText } from './numberCells';
 import { listColumnTexts } from './readTable';
 
 const SAMPLE_SIZE = 60;
-// A column without fitting values yields to any column that has them.
-const LAST_CHOICE_FACTOR = 0.3;
+// Ranks a column without valid values below every column that has them.
+const LOW_PRIORITY_FACTOR = 0.3;
 
 interface Column {
   index: number;
@@ -44,7 +45,7 @@ function sampleColumn(table: CsvTable, index: number): string[] {
   const texts = listColumnTexts(table, index);
   const step = Math.ceil(texts.length / SAMPLE_SIZE);
   return texts
-    .filter((_, position) => position % step === 0)
+    .filter((_, textIndex) => textIndex % step === 0)
     .filter((text) => !isPlaceholder(text) && !isZeroDate(text));
 }
 
@@ -96,13 +97,18 @@ function assignByHeaders(columns: Column[], context: ImportContext): (ImportFiel
       const fits = isMajority(column, (text) => fitsField(field, text, column.header, context));
       // Malformed figures under a field's own header are matched last, so that each reports its
       // cause. Words, such as `cheap` under `Cost`, are another kind of column.
-      if (!fits && (score < 2 || !isMajority(column, (text) => /\d/.test(text)))) return [];
-      const factor = fits && column.samples.length > 0 ? 1 : LAST_CHOICE_FACTOR;
+      if (
+        !fits &&
+        (score < MIN_WHOLE_MATCH_SCORE || !isMajority(column, (text) => /\d/.test(text)))
+      )
+        return [];
+      const factor = fits && column.samples.length > 0 ? 1 : LOW_PRIORITY_FACTOR;
       return [{ column, field, score: score * factor }];
     }),
   );
   const recordsStatuses = candidates.some(
-    ({ field, score }) => (field === 'status' || field === 'statusDate') && score >= 2,
+    ({ field, score }) =>
+      (field === 'status' || field === 'statusDate') && score >= MIN_WHOLE_MATCH_SCORE,
   );
 
   const fields: (ImportField | null)[] = columns.map(() => null);
@@ -151,8 +157,8 @@ function assignByValues(
 }
 
 function getUnmatchedRole({ header, samples }: Column, table: CsvTable): ColumnRole {
-  const isNoise = samples.length === 0 || isComputedHeader(header) || isIgnoredHeader(header);
-  return isNoise || table.isWellwornExport ? 'ignored' : 'noteLine';
+  const isIrrelevant = samples.length === 0 || isComputedHeader(header) || isIgnoredHeader(header);
+  return isIrrelevant || table.isWellwornExport ? 'ignored' : 'noteLine';
 }
 
 /** The role of each column, judged by its header and by its values. */
@@ -184,14 +190,14 @@ export function assignRole(
 function detectCurrency(
   table: CsvTable,
   priceIndex: number,
-  preferred: CurrencyCode,
+  preferredCurrency: CurrencyCode,
 ): CurrencyCode | null {
   const units = sampleColumn(table, priceIndex).map((text) => splitNumberText(text).unit);
   const commonUnit = units.find(
     (unit) => units.filter((other) => other === unit).length * 2 > units.length,
   );
   const symbol = findHeaderSymbol(table.headers[priceIndex] ?? '') || commonUnit;
-  return symbol ? findCurrency(symbol, preferred) : null;
+  return symbol ? findCurrency(symbol, preferredCurrency) : null;
 }
 
 export function createDefaultOptions(

@@ -10,6 +10,8 @@ import {
 import { IMPORT_FIELDS, type ImportField } from './importTypes';
 import { createPhraseTest, normalizeWords, parsePhrases, toLookupKey } from './vocabulary';
 
+export const MIN_WHOLE_MATCH_SCORE = 2;
+
 export interface HeaderMatch {
   field: ImportField;
   /** From 2 to 3 when the whole header matches, from 1 to 2 when part of it does. */

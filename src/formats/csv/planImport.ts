@@ -28,7 +28,7 @@ export interface ImportPlan {
   problemGroups: ProblemGroup[];
 }
 
-/** What importing `rows` without `skippedRows` would add, and what stands in the way. */
+/** What importing `rows` without `skippedRows` would add, and the problems of the rows. */
 export function planImport(
   rows: readonly ImportRow[],
   skippedRows: ReadonlySet<ImportRow>,

@@ -1,6 +1,6 @@
 import { ITEM_ICONS } from '@/domain/categories';
 import { getCurrencyDecimals } from '@/domain/currencies';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS, truncateText } from '@/domain/limits';
 import { countDecimals, isZeroAmount } from '@/domain/money';
 import {
   isEndStatus,
@@ -24,7 +24,7 @@ import type {
   TableRow,
 } from './importTypes';
 import { splitNumberText } from './numberCells';
-import { RowScanner, truncateText } from './RowScanner';
+import { RowScanner } from './RowScanner';
 
 type StatusFields = Pick<Item, 'status' | 'statusDate' | 'saleProceeds'>;
 

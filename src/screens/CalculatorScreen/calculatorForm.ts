@@ -4,7 +4,7 @@ import { EXPECTED_COUNT_RANGE } from '@/domain/calculator';
 import { readCount } from '@/domain/formValues';
 import { parseAmount } from '@/domain/money';
 import type { Amount, CurrencyCode, TrackingMode } from '@/domain/records';
-import { defineField, validateAmount, validateCount } from '@/domain/validation';
+import { defineField, definePriceField, validateCount } from '@/domain/validation';
 
 export interface CalculatorValues {
   price: string;
@@ -15,9 +15,7 @@ export interface CalculatorValues {
 
 export function buildCalculatorSchema(locale: string): AnyObjectSchema {
   return object({
-    price: defineField<CalculatorValues>((text, { currency }) =>
-      validateAmount(text, { locale, currency }),
-    ),
+    price: definePriceField(locale),
     expectedCount: defineField((text) => validateCount(text, locale, EXPECTED_COUNT_RANGE)),
   });
 }

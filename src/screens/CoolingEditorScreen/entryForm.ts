@@ -10,8 +10,8 @@ import type { CalendarDate, CoolingEntry, CurrencyCode } from '@/domain/records'
 import { parseShopLink, validateShopLink } from '@/domain/shopLinks';
 import {
   defineField,
+  definePriceField,
   toOptionalText,
-  validateAmount,
   validateCount,
   validateName,
   validateText,
@@ -67,9 +67,7 @@ export function getNewEntryValues(
 export function buildEntrySchema(locale: string): AnyObjectSchema {
   return object({
     name: defineField(validateName),
-    price: defineField<EntryFormValues>((text, { currency }) =>
-      validateAmount(text, { locale, currency }),
-    ),
+    price: definePriceField(locale),
     waitDays: defineField((text) => validateCount(text, locale, WAIT_DAY_RANGE)),
     reason: defineField((text) => validateText(text, LIMITS.longNoteLength)),
     url: defineField(validateShopLink),

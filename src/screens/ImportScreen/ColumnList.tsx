@@ -6,9 +6,9 @@ import type { IconName } from '@/components/Icon';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { ChoiceSheet } from '@/components/sheet/ChoiceSheet';
+import { truncateText } from '@/domain/limits';
 import { IMPORT_FIELDS, type ColumnRole, type CsvTable } from '@/formats/csv/importTypes';
 import { assignRole } from '@/formats/csv/matchColumns';
-import { truncateText } from '@/formats/csv/RowScanner';
 
 import { useColumnName } from './useColumnName';
 

@@ -22,7 +22,7 @@ import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useAppDispatch } from '@/store/hooks';
-import { markItemIdle } from '@/store/idleThunks';
+import { markItemIdle } from '@/store/itemThunks';
 import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
 import { radii, spacing } from '@/themes/tokens';

@@ -19,6 +19,7 @@ import type {
 } from '@/domain/records';
 import {
   defineField,
+  definePriceField,
   isBlank,
   toOptionalText,
   validateAmount,
@@ -86,7 +87,7 @@ export function getFormNetCost(
     : null;
 }
 
-/** The goal as a count, or null while it is empty or cannot be worked out. */
+/** The goal as a count, or null while it is empty or cannot be calculated. */
 export function getFormGoalTarget(values: ItemFormValues, context: ItemFormContext): number | null {
   if (values.goalKind === 'count') return parseCount(values.goal, context.locale) || null;
   const netCost = getFormNetCost(values, context);
@@ -103,8 +104,9 @@ function validateGoal(
   context: ItemFormContext,
 ): ValidationIssue | null {
   if (isBlank(text)) return null;
-  if (values.goalKind === 'count')
+  if (values.goalKind === 'count') {
     return validateCount(text, context.locale, { minimum: 1, maximum: LIMITS.count });
+  }
 
   const amountContext = { locale: context.locale, currency: values.currency };
   const issue = validateAmount(text, amountContext);
@@ -129,9 +131,7 @@ export function buildItemSchema(context: ItemFormContext): AnyObjectSchema {
   const { item, usageRange, locale, today } = context;
   return object({
     name: defineField(validateName),
-    price: defineField<ItemFormValues>((text, { currency }) =>
-      validateAmount(text, { locale, currency }),
-    ),
+    price: definePriceField(locale),
     currency: defineField((currency) => validateCurrency(currency, context)),
     purchaseDate: defineField((date) =>
       item

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeroFigure } from '@/components/screen/HeroFigure';
-import { sumNetCosts, sumOwnedCostPerDay, type ItemSummary } from '@/domain/costs';
-import { isEndStatus, type CurrencyCode } from '@/domain/records';
+import { isOwned, sumNetCosts, sumOwnedCostPerDay, type ItemSummary } from '@/domain/costs';
+import type { CurrencyCode } from '@/domain/records';
 import { useFormatters } from '@/i18n/LocaleProvider';
 
 interface ItemTotalsProps {
@@ -14,7 +14,7 @@ interface ItemTotalsProps {
 export function ItemTotals({ summaries, currency }: ItemTotalsProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatUnitCost } = useFormatters();
-  const hasOwnedItem = summaries.some(({ item }) => !isEndStatus(item.status));
+  const hasOwnedItem = summaries.some(isOwned);
   return (
     <HeroFigure
       label={t('items.netCost', { count: summaries.length })}
