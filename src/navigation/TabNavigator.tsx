@@ -14,7 +14,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Items" component={ItemsScreen} />

@@ -56,7 +56,8 @@ export function useTypeStyle(variant: TextVariant, shrinkFactor = 1): ScaledType
       ...style,
       fontSize,
       lineHeight: style.lineHeight * factor,
-      letterSpacing: (style.letterSpacing ?? 0) * factor,
+      // Stays undefined where unset, because 0 turns kerning off on iOS.
+      letterSpacing: style.letterSpacing && style.letterSpacing * factor,
     },
     maxFontSizeMultiplier: maxScale,
     renderedFontSize: fontSize * Math.min(systemFontScale, maxScale),

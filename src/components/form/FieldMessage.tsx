@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldMessageProps {
   error?: string;
@@ -11,11 +12,12 @@ export interface FieldMessageProps {
 }
 
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactNode {
+  useAnnouncement(error);
   if (error) {
     return (
       <View style={styles.error}>
         <Icon name="alert-circle-outline" color="danger" size={17} />
-        <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+        <AppText variant="caption" color="danger" role="alert">
           {error}
         </AppText>
       </View>

@@ -29,8 +29,10 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <SetOpenSheetCountContext value={setOpenSheetCount}>
       <BottomSheetModalProvider>
-        {/* Android ignores `aria-modal`, so TalkBack would reach the screen behind a sheet. */}
+        {/* Android has no modal views, so TalkBack would reach the screen behind a sheet. */}
         <View
+          // Flattening and unflattening this view would re-attach the whole navigator.
+          collapsable={false}
           importantForAccessibility={openSheetCount > 0 ? 'no-hide-descendants' : 'auto'}
           style={styles.content}
         >

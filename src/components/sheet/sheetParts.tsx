@@ -13,7 +13,13 @@ export function SheetContainer({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="dialog" aria-modal aria-label={t('common.dialog')} style={styles.container}>
+    <View
+      role="dialog"
+      aria-modal
+      accessibilityViewIsModal
+      aria-label={t('common.dialog')}
+      style={styles.container}
+    >
       {children}
     </View>
   );
