@@ -18,7 +18,7 @@ export function readCount(text: string, locale: string): number {
   return count;
 }
 
-/** Returns `storedAmount` when `text` has its value: `118.5` for `118.50` would count as an edit. */
+/** Keeps `storedAmount` when `text` equals it, so that `118.5` for `118.50` is not an edit. */
 export function readEditedAmount(
   text: string,
   context: AmountContext,

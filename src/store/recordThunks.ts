@@ -21,7 +21,7 @@ export function createRecord<Type extends RecordType>(
   };
 }
 
-/** Applies `changes` to the stored version of each record, which may be newer than the given one. */
+/** Applies `changes` to the stored version of each record, which may be newer than `records`. */
 export function updateRecords<R extends AppRecord>(
   records: readonly R[],
   changes: RecordChanges<R>,
