@@ -21,7 +21,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 // Tests of the layers that do not import React Native skip its set-up, which takes seconds.
-const LOGIC_TESTS = 'src/(domain|formats|store)/.*\\.test\\.ts$';
+const LOGIC_TESTS = '(src/(domain|formats|store)|test/store)/.*\\.test\\.ts$';
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins', '<rootDir>/test'],

@@ -15,7 +15,6 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: ios?.bundleIdentifier },
   android: { package: android?.package },
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/icon.png' },
 };
 
 export default config;

@@ -54,5 +54,4 @@ export const photoPicker: PhotoPicker = {
     const file = await chooseFile('image/*');
     return file && URL.createObjectURL(file);
   },
-  openSystemSettings: async () => alert('A phone opens its system settings here.'),
 };

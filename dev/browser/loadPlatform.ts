@@ -28,6 +28,7 @@ export async function loadPlatform(): Promise<DevPlatform> {
       keyValueStorage: createKeyValueStorage(`${databasePrefix}-records`),
       networkStatus,
       notificationScheduler: createNotificationScheduler(takeQueryParameter('tappedReminder')),
+      openSystemSettings: async () => alert('A phone opens its system settings here.'),
       photoPicker,
       shareSheet,
       tokenStorage: createTokenStorage(`${databasePrefix}-token`),

@@ -9,8 +9,9 @@ import type { CsvTable, ImportOptions, ImportRow } from '@/formats/csv/importTyp
 import { createDefaultOptions } from '@/formats/csv/matchColumns';
 import { createRowReader } from '@/formats/csv/readRows';
 import { assertFileSize, CsvFileError, FILE_LIMITS, readCsvTable } from '@/formats/csv/readTable';
-import { calculateRowCostPerUse } from '@/formats/csv/rowFigures';
 import { createI18n } from '@/i18n/createI18n';
+
+import { calculateRowCostPerUse } from './rowFigures';
 
 const USAGE = 'Usage: npm run -s import:preview -- FILE [--locale en-US] [--currency USD]';
 

@@ -6,8 +6,8 @@ import { radii, spacing } from '@/themes/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { TextButton } from './TextButton';
 import { TONE_COLORS, type Tone } from './tones';
+import { Touchable } from './Touchable';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -32,7 +32,17 @@ export function Notice({ message, tone = 'neutral', action }: NoticeProps): Reac
         <AppText variant="label" color={foreground} role={tone === 'danger' ? 'alert' : undefined}>
           {message}
         </AppText>
-        {action && <TextButton label={action.label} onPress={action.onPress} />}
+        {action && (
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+            <AppText
+              variant="labelStrong"
+              color={tone === 'neutral' ? 'primary' : foreground}
+              style={styles.actionLabel}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
       </View>
     </View>
   );
@@ -47,4 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   content: { flex: 1, alignItems: 'flex-start' },
+  action: { justifyContent: 'center', maxWidth: '100%', marginBottom: -10 },
+  actionLabel: { textDecorationLine: 'underline' },
 });

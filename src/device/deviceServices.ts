@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { modelName } from 'expo-device';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { Services } from '@/services/types';
 
@@ -25,6 +25,7 @@ export const deviceServices: Services = {
   keyValueStorage: AsyncStorage,
   networkStatus,
   notificationScheduler,
+  openSystemSettings: () => Linking.openSettings(),
   photoPicker,
   shareSheet,
   textScale: 1,

@@ -1,6 +1,6 @@
 import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { PhotoPicker } from '@/services/media';
 
@@ -16,6 +16,4 @@ export const photoPicker: PhotoPicker = {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
     return assets?.[0]?.uri ?? null;
   },
-
-  openSystemSettings: () => Linking.openSettings(),
 };

@@ -3,6 +3,7 @@ import Big from 'big.js';
 import { getCurrencyDecimals } from './currencies';
 import { normalizeNumberText, parseDecimalText, type DecimalError } from './decimalText';
 import { LIMITS } from './limits';
+import { getNarrowSymbol } from './narrowSymbols';
 import { getCurrencyAffix, getDecimalSeparator } from './numberFormats';
 import type { Amount, CurrencyCode } from './records';
 
@@ -21,7 +22,7 @@ const COLLOQUIAL_SYMBOLS: Record<CurrencyCode, string> = { CNY: '元', JPY: '円
 /** Removes the code or a symbol of `currency` from the start or the end of `text`. */
 function removeCurrencySymbol(text: string, { locale, currency }: AmountContext): string {
   if (/^[\d.,]*$/.test(text)) return text;
-  const narrowSymbol = getCurrencyAffix(locale, currency, 'narrowSymbol').text;
+  const narrowSymbol = getNarrowSymbol(currency);
   const symbols = [
     currency,
     COLLOQUIAL_SYMBOLS[currency] ?? currency,

@@ -35,7 +35,7 @@ export const DIRECTION_MARKS = /[\u200E\u200F\u061C\u202A-\u202E]/g;
 export function getCurrencyAffix(
   locale: string,
   currency: CurrencyCode,
-  currencyDisplay: 'symbol' | 'narrowSymbol' | 'name' = 'symbol',
+  currencyDisplay: 'symbol' | 'name' = 'symbol',
 ): CurrencyAffix {
   const sample = getNumberFormat(locale, {
     style: 'currency',

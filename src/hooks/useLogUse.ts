@@ -31,7 +31,10 @@ export function useLogUse(): (item: Item, details?: UsageDetails) => void {
       const values = { name: item.name, oldCost, newCost: getCostText() };
       playSuccessHaptic();
       showToast({
-        message: oldCost ? t('usage.logged', values) : t('usage.loggedFirst', values),
+        message:
+          oldCost && oldCost !== values.newCost
+            ? t('usage.logged', values)
+            : t('usage.loggedCost', values),
         action: {
           label: t('common.undo'),
           onPress: () => store.dispatch(deleteRecord(usageRecord)),

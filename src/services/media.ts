@@ -26,7 +26,6 @@ export interface PhotoPicker {
   requestPermission(source: PhotoSource): Promise<boolean>;
   /** Resolves with a temporary URI, or with null when the user cancels. */
   pickFromLibrary(): Promise<string | null>;
-  openSystemSettings(): Promise<void>;
 }
 
 export interface CameraHandle {

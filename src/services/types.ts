@@ -55,6 +55,8 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
   notificationScheduler: NotificationScheduler;
+  /** Opens this app's page in the system settings, where a refused permission is changed. */
+  openSystemSettings(): Promise<void>;
   photoPicker: PhotoPicker;
   shareSheet: ShareSheet;
   /** Multiplies the system's font scale. */

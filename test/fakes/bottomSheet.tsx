@@ -12,7 +12,10 @@ function BottomSheetModal({
 }) {
   const [isPresented, setIsPresented] = useState(false);
   const animatedIndex = useSharedValue(0);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss: () => setIsPresented(false),
+  }));
 
   if (!isPresented) return null;
   return (

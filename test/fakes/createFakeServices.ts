@@ -42,10 +42,10 @@ export function createFakeServices({
     keyValueStorage: new FakeKeyValueStorage(),
     networkStatus: new FakeNetworkStatus(),
     notificationScheduler: new FakeNotificationScheduler(),
+    openSystemSettings: jest.fn(async () => {}),
     photoPicker: {
       requestPermission: jest.fn(async () => true),
       pickFromLibrary: jest.fn(async () => 'file:///cache/library.jpg'),
-      openSystemSettings: jest.fn(async () => {}),
     },
     shareSheet: {
       shareText: jest.fn(async () => {}),

@@ -78,7 +78,7 @@ describe('without permission', () => {
   it('links to the system settings', async () => {
     const app = await openRefusedSource('Take a photo');
     await press('Open settings');
-    expect(app.services.photoPicker.openSystemSettings).toHaveBeenCalledTimes(1);
+    expect(app.services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 });
 

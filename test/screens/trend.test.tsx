@@ -26,7 +26,7 @@ it('opens on the tracking mode, against the cost a year ago', async () => {
 
 it('summarizes the chart and its goal line in text', async () => {
   await openTrend([{ ...coat, goalTarget: 30 }, ...uses]);
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Chart of the cost per use, from $60.00 on Jan 10, 2026 to $10.00 on Jan 10, 2027. Goal $4.00',
   );
 });
@@ -34,7 +34,7 @@ it('summarizes the chart and its goal line in text', async () => {
 it('has no line for a goal in uses on the per-day chart', async () => {
   await openTrend([{ ...coat, goalTarget: 30 }, ...uses]);
   await press('Per day', 'radio');
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Chart of the cost per day, from $0.54 on Jan 10, 2026 to $0.20 on Jan 10, 2027.',
   );
 });
@@ -54,8 +54,8 @@ it('reads the first date when a drag passes the left end', async () => {
 it('steps through the dates for a screen reader', async () => {
   await openTrend([coat, ...uses]);
   const nativeEvent = { actionName: 'decrement' };
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'Dec 10, 2026 · 6 uses, $20.00 a use',
   });
 });

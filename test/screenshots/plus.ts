@@ -14,7 +14,12 @@ defineScenes([
   { name: 'paywall-offline', path: '/plus', options: { billing: 'offline' } },
   { name: 'paywall-unavailable', path: '/plus', options: { billing: 'unavailable' } },
   { name: 'paywall-lapsed', path: '/plus', options: { entitlement: 'lapsed' } },
-  { name: 'paywall-subscribed', path: '/plus', options: PLUS_OPTIONS },
+  {
+    name: 'paywall-subscribed',
+    path: '/settings',
+    options: PLUS_OPTIONS,
+    steps: ({ page }) => press(page, /^Wellworn Plus,.*2028/),
+  },
   {
     name: 'paywall-failed',
     path: '/plus',

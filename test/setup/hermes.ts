@@ -22,11 +22,11 @@ removeProperties(Intl, [
 ]);
 removeProperties(Intl.NumberFormat.prototype, ['formatToParts']);
 
-// iOS ignores compact notation without an error.
+// iOS ignores these options without an error.
 Intl.NumberFormat = new Proxy(Intl.NumberFormat, {
   construct(NumberFormat, [locale, options]) {
-    if (options?.notation === 'compact') {
-      throw new RangeError('Hermes on iOS does not support notation "compact"');
+    if (options?.notation === 'compact' || options?.currencyDisplay === 'narrowSymbol') {
+      throw new RangeError(`Hermes on iOS does not support ${JSON.stringify(options)}`);
     }
     return new NumberFormat(locale, options);
   },

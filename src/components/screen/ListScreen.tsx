@@ -115,7 +115,7 @@ export function ListScreen<Row>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1 },
   // One point higher than the header's end, so that rounding leaves no seam.
   panelBackground: {
     position: 'absolute',
@@ -140,7 +140,8 @@ const useStyles = createStyles(({ colors }) => ({
     left: 0,
     right: 0,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: 2,
+    paddingTop: spacing.xs,
+    paddingBottom: 2,
     backgroundColor: colors.surface,
   },
 }));

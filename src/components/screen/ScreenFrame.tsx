@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
-import { sizes, spacing } from '@/themes/tokens';
+import { radii, sizes, spacing } from '@/themes/tokens';
 
 import { BottomFade } from './BottomFade';
 import { HeaderGradient } from './HeaderGradient';
@@ -68,7 +68,7 @@ export function ScreenFrame({
       ]}
     >
       {topBar}
-      {body}
+      <View style={styles.body}>{body}</View>
       {footer && (
         <KeyboardStickyView offset={{ opened: margin - spacing.md }}>
           <View
@@ -108,6 +108,13 @@ export function ScreenFrame({
 const useStyles = createStyles(({ colors }) => ({
   background: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1 },
+  // The panel keeps its rounded top while it scrolls out of view.
+  body: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
   readableWidth: { alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
   hero: { gap: 10, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: 18 },
   heroSpacer: { height: spacing.md },

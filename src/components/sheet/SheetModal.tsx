@@ -43,9 +43,14 @@ export function SheetModal({
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      // The library closes an unmounted sheet by itself only once it has begun to open.
+      modal?.dismiss();
+    };
   }, []);
 
   useEffect(() => {

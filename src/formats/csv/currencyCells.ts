@@ -1,6 +1,6 @@
 import { CURRENCIES, isCurrencyCode } from '@/domain/currencies';
 import { normalizeNumberText } from '@/domain/decimalText';
-import { getCurrencyAffix } from '@/domain/numberFormats';
+import { getNarrowSymbol } from '@/domain/narrowSymbols';
 import type { CurrencyCode } from '@/domain/records';
 
 /** Symbols and names in upper case, each with the currency that it most often stands for. */
@@ -41,18 +41,8 @@ const codesBySymbol = new Map<string, CurrencyCode>([
   ),
 ]);
 
-const symbolsByCode = new Map<CurrencyCode, string>();
-
 function normalizeSymbol(text: string): string {
   return normalizeNumberText(text).toUpperCase().replace(/\.$/, '');
-}
-
-function getOwnSymbol(currency: CurrencyCode): string {
-  const symbol =
-    symbolsByCode.get(currency) ??
-    normalizeSymbol(getCurrencyAffix('en', currency, 'narrowSymbol').text);
-  symbolsByCode.set(currency, symbol);
-  return symbol;
 }
 
 /**
@@ -63,7 +53,7 @@ export function findCurrency(text: string, preferredCurrency: CurrencyCode): Cur
   if (isCurrencyCode(text)) return text;
   const symbol = codesBySymbol.has(text) ? text : normalizeSymbol(text);
   if (isCurrencyCode(symbol)) return symbol;
-  if (symbol === getOwnSymbol(preferredCurrency)) return preferredCurrency;
+  if (symbol === normalizeSymbol(getNarrowSymbol(preferredCurrency))) return preferredCurrency;
   return codesBySymbol.get(symbol) ?? null;
 }
 

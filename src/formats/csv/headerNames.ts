@@ -47,7 +47,7 @@ export const FIELD_HEADERS: Record<ImportField, string> = {
     meta, objectif, Ziel, 目標, 目標回数, 目标, 目标次数`,
   notes: `notes, note, comments, comment, remarks, memo, notas, comentarios, remarques,
     commentaires, Notizen, Notiz, Bemerkungen, Kommentar, observações, メモ, 備考, 备注`,
-  icon: 'icon',
+  icon: 'icon, icono, icône, ícone, アイコン, 图标',
 };
 
 /** Headers of a status date that make a row with a date a sold item. */

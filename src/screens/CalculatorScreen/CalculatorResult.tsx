@@ -29,7 +29,7 @@ export function CalculatorResult({ entryName }: { entryName?: string }): ReactNo
   }
 
   return (
-    <View aria-live="polite">
+    <View collapsable={false} aria-live="polite">
       <HeroFigure
         label={entryName ? t('calculator.resultFor', { name: entryName }) : t('calculator.result')}
         {...describeResult()}

@@ -33,7 +33,7 @@ export function SyncHeading({ summary }: { summary: SyncSummary }): ReactNode {
 
   return (
     <View style={styles.heading}>
-      <AppText variant="title" color="headline" role="heading" aria-live="polite">
+      <AppText variant="title" color="headline" role="heading" accessibilityLiveRegion="polite">
         {t(`sync.status.${status}`)}
       </AppText>
       <AppText variant="label" color="onGradient">

@@ -12,7 +12,7 @@ import { spacing } from '@/themes/tokens';
 /** Says how to get reminders while the notification permission is not granted. */
 export function ReminderNotice(): ReactNode {
   const { t } = useTranslation();
-  const { notificationScheduler, photoPicker } = useServices();
+  const { notificationScheduler, openSystemSettings } = useServices();
   const { enableReminders } = useReminderActions();
   const [permission, setPermission] = useState<NotificationPermission | null>(null);
 
@@ -32,7 +32,7 @@ export function ReminderNotice(): ReactNode {
   const action =
     permission === 'denied'
       ? // The app has one page in the system settings, for all of its permissions.
-        { label: t('reminders.openSettings'), onPress: () => void photoPicker.openSystemSettings() }
+        { label: t('reminders.openSettings'), onPress: () => void openSystemSettings() }
       : {
           label: t('reminders.turnOn'),
           onPress: () => void enableReminders().then(refreshPermission),

@@ -21,11 +21,12 @@ export function GoalSection({ summary: { item, costs } }: { summary: ItemSummary
 
   const mode = item.trackingMode;
   const isEnded = isEndStatus(item.status);
-  const title = t('goal.title', { target: t(`units.${mode}.count`, { count: goal.target }) });
+  const target = t(`units.${mode}.count`, { count: goal.target });
+  const title = t('goal.title', { target });
 
   function describeProgress({ count, targetCost, forecastDate, isReached }: GoalProgress): string {
     const cost = t(`units.${mode}.cost`, { cost: formatUnitCost(targetCost, item.currency) });
-    if (isEnded) return t('goal.ended', { total: t(`units.${mode}.count`, { count }), cost });
+    if (isEnded) return t('goal.ended', { total: t(`units.${mode}.count`, { count }), target });
     if (isReached) return t('goal.passed', { cost });
     if (!forecastDate) return t('goal.noForecast', { cost });
     return mode === 'day'

@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Columns } from '@/components/Columns';
 import { AmountField } from '@/components/form/AmountField';
@@ -44,7 +44,7 @@ export function GoalFields({ context }: { context: ItemFormContext }): ReactNode
   }
 
   return (
-    <View>
+    <View style={styles.container}>
       <Columns>
         {goalKind === 'count' ? (
           <TextField
@@ -69,6 +69,7 @@ export function GoalFields({ context }: { context: ItemFormContext }): ReactNode
           inputMode="numeric"
         />
       </Columns>
+      <FieldMessage hint={hint} />
       <SplitRow>
         <TextButton
           label={
@@ -78,7 +79,8 @@ export function GoalFields({ context }: { context: ItemFormContext }): ReactNode
           onPress={switchGoalKind}
         />
       </SplitRow>
-      <FieldMessage hint={hint} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: 6, marginBottom: -10 } });

@@ -28,7 +28,7 @@ export function PhotoSheet({
   onClose,
 }: PhotoSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { fileStorage, photoPicker } = useServices();
+  const { openSystemSettings, fileStorage, photoPicker } = useServices();
   const [status, setStatus] = useState<'idle' | 'picking' | 'saving' | Problem>('idle');
 
   function showProblem(problem: Problem): void {
@@ -59,7 +59,7 @@ export function PhotoSheet({
           message={t('photo.denied')}
           action={{
             label: t('photo.openSettings'),
-            onPress: () => void photoPicker.openSystemSettings(),
+            onPress: () => void openSystemSettings(),
           }}
         />
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
@@ -7,9 +7,15 @@ import { SearchField } from '@/components/SearchField';
 
 import type { ItemFilterState } from './useItemFilter';
 
-export function FilterBar({ filter, setFilter, statuses, categories }: ItemFilterState): ReactNode {
+export function FilterBar({
+  filter,
+  setFilter,
+  isSearchOpen,
+  setIsSearchOpen,
+  statuses,
+  categories,
+}: ItemFilterState): ReactNode {
   const { t } = useTranslation();
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
   return (
     <>
       {isSearchOpen && (

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { CurrencyTabs } from '@/components/CurrencyTabs';
@@ -40,6 +41,9 @@ export function ItemList({ selectedItemId, onOpenItem }: ItemListProps): ReactNo
   const currencySelection = useSelectedCurrency(useAppSelector(selectItemCurrencies));
   const currency = currencySelection.selectedCurrency;
   const filterState = useItemFilter(currency);
+  // The totals give way to the keyboard, which would otherwise cover the search results.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isKeyboardOverResults = isKeyboardVisible && filterState.isSearchOpen;
 
   const filtered = useMemo(
     () => filterSummaries(summaries, currency, filterState.filter),
@@ -71,11 +75,13 @@ export function ItemList({ selectedItemId, onOpenItem }: ItemListProps): ReactNo
     <ListScreen
       isTabRoot
       hero={
-        <>
-          <CurrencyTabs {...currencySelection} />
-          <ItemTotals summaries={filtered.matches} currency={currency} />
-          <MonthlySpend currency={currency} />
-        </>
+        !isKeyboardOverResults && (
+          <>
+            <CurrencyTabs {...currencySelection} />
+            <ItemTotals summaries={filtered.matches} currency={currency} />
+            <MonthlySpend currency={currency} />
+          </>
+        )
       }
       panelHeader={<ListToolbar sortOrder={sortOrder} />}
       pinnedBar={<FilterBar {...filterState} />}

@@ -10,6 +10,8 @@ import { EMPTY_FILTER, type ItemFilter } from './itemFilter';
 export interface ItemFilterState {
   filter: ItemFilter;
   setFilter(filter: ItemFilter): void;
+  isSearchOpen: boolean;
+  setIsSearchOpen(isOpen: boolean): void;
   /** The values that the items of the currency have. */
   statuses: ItemStatus[];
   categories: string[];
@@ -18,6 +20,7 @@ export interface ItemFilterState {
 export function useItemFilter(currency: CurrencyCode): ItemFilterState {
   const items = useAppSelector(selectItems);
   const [storedFilter, setFilter] = useState(EMPTY_FILTER);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   // A filter must not hide an item that was just added.
   const [itemCount, setItemCount] = useState(items.length);
@@ -43,5 +46,5 @@ export function useItemFilter(currency: CurrencyCode): ItemFilterState {
     () => ({ status, category, query: storedFilter.query }),
     [status, category, storedFilter.query],
   );
-  return { filter, setFilter, statuses, categories };
+  return { filter, setFilter, isSearchOpen, setIsSearchOpen, statuses, categories };
 }

@@ -101,7 +101,12 @@ export function UsageChecklist({ onClose }: { onClose(): void }): ReactNode {
         }
         footer={
           <>
-            <AppText variant="label" color="onSurfaceMuted" align="center" aria-live="polite">
+            <AppText
+              variant="label"
+              color="onSurfaceMuted"
+              align="center"
+              accessibilityLiveRegion="polite"
+            >
               {usage.size === 0
                 ? t('logSeveral.countNone', { day })
                 : t('logSeveral.count', { day, count: usage.size })}

@@ -99,7 +99,8 @@ export function TrendChart({
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` does not give the adjustable trait on iOS.
+      accessibilityRole="adjustable"
       aria-label={[summary, goalLine?.label].filter(Boolean).join(' ')}
       aria-valuemin={first.dayIndex}
       aria-valuemax={last.dayIndex}

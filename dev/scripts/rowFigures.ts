@@ -1,7 +1,6 @@
 import { divideAmount, subtractAmounts, sumAmounts } from '@/domain/money';
 import type { Amount } from '@/domain/records';
-
-import type { ColumnRole, ImportRow } from './importTypes';
+import type { ColumnRole, ImportRow } from '@/formats/csv/importTypes';
 
 /** The unrounded cost per use, or null without uses or when an amount that it needs is unknown. */
 export function calculateRowCostPerUse(
