@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { useLayout } from '@/themes/LayoutContext';
 import { createStyles } from '@/themes/ThemeContext';
 import { radii, sizes, spacing } from '@/themes/tokens';
 
@@ -26,6 +27,7 @@ export function showToast(content: ToastContent): void {
 
 function ToastCard({ message, isError, action }: ToastContent): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
 
   function runAction(): void {
     Toast.hide();
@@ -36,7 +38,11 @@ function ToastCard({ message, isError, action }: ToastContent): ReactNode {
     <View style={styles.card}>
       <Icon name={isError ? 'alert-circle' : 'check-circle'} color="onToast" />
       <SplitRow style={styles.content}>
-        <AppText variant="label" color="onToast" style={styles.message}>
+        <AppText
+          variant="label"
+          color="onToast"
+          style={[styles.message, hasLargeText && styles.fullWidth]}
+        >
           {message}
         </AppText>
         {action && (
@@ -84,5 +90,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   content: { flex: 1 },
   message: { flexGrow: 1, flexBasis: 160, paddingVertical: spacing.xs },
+  fullWidth: { flexBasis: '100%' },
   action: { justifyContent: 'center', alignItems: 'flex-end' },
 }));

@@ -13,7 +13,11 @@ async function scrollToEnd({ page }) {
 }
 
 function createSearchSteps(query) {
-  return async ({ page, t }) => {
+  return async ({ app, page, t }) => {
+    // Large text moves the search button below the window.
+    await page.mouse.move(200, 300);
+    await page.mouse.wheel(0, 250);
+    await app.waitForIdle();
     await press(page, t('items.search'));
     await page.getByRole('textbox').fill(query);
   };
@@ -35,7 +39,10 @@ defineScenes([
   {
     name: 'items-use-logged',
     options: SAMPLE,
-    steps: ({ page, t }) => press(page, t('itemRow.logUse', { name: 'Espresso machine' })),
+    steps: async ({ page, t }) => {
+      await press(page, 'USD', 'radio');
+      await press(page, t('itemRow.logUse', { name: 'Road bike' }));
+    },
   },
   {
     name: 'items-sort-sheet',

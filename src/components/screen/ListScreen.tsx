@@ -55,7 +55,9 @@ function PanelList<Row>({
 
   return (
     <View style={styles.container}>
-      <Animated.View style={[styles.panelBackground, followHeaderStyle]} />
+      <View style={styles.backgroundClip}>
+        <Animated.View style={[styles.panelBackground, followHeaderStyle]} />
+      </View>
       <List
         data={rows}
         keyExtractor={getRowKey}
@@ -66,6 +68,7 @@ function PanelList<Row>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
+        tabIndex={0}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={{ paddingBottom: pinnedBar ? pinnedBarHeight : 0 }}>
@@ -116,6 +119,7 @@ export function ListScreen<Row>({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1 },
+  backgroundClip: { position: 'absolute', inset: 0, overflow: 'hidden' },
   // One point higher than the header's end, so that rounding leaves no seam.
   panelBackground: {
     position: 'absolute',

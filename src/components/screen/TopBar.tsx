@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     minHeight: sizes.topBar,
+    paddingVertical: spacing.xs,
   },
   title: { flex: 1, paddingLeft: spacing.xs },
 });

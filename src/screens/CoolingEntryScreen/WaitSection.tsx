@@ -25,7 +25,7 @@ export function WaitSection({ entry }: { entry: CoolingEntry }): ReactNode {
         isReady ? t('cooling.detail.ready') : t('cooling.daysLeft', { count: remainingDayCount })
       }
       accessory={
-        <AppText variant="caption" color="onSurfaceMuted">
+        <AppText variant="caption" color="onSurfaceMuted" style={styles.date}>
           {isReady
             ? t('cooling.waited', { count: elapsedDayCount })
             : t('cooling.decideOn', { date: formatDate(entry.decideAfter) })}
@@ -43,4 +43,7 @@ export function WaitSection({ entry }: { entry: CoolingEntry }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  date: { paddingVertical: spacing.xs },
+  content: { gap: spacing.md },
+});

@@ -34,7 +34,7 @@ export const PreviewRow = memo(function PreviewRow({
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
   const getUnitCostTexts = useUnitCostTexts();
-  const { hasLargeText } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const rowStyles = useListRowStyles();
 
   const { itemFields, values } = row;
@@ -65,7 +65,7 @@ export const PreviewRow = memo(function PreviewRow({
         <ItemAvatar item={preview?.item ?? { category: values.category, icon: null }} />
       )}
       <SplitRow style={styles.text}>
-        <View style={styles.description}>
+        <View style={[styles.description, isCompact && styles.fullWidth]}>
           <AppText variant="strong" numberOfLines={2}>
             {name}
           </AppText>
@@ -78,7 +78,7 @@ export const PreviewRow = memo(function PreviewRow({
         {flag && flagText ? (
           <Badge label={flagText} tone={FLAG_TONES[flag]} />
         ) : (
-          <View style={styles.cost}>
+          <View style={isCompact ? styles.stackedCost : styles.cost}>
             {costText && (
               <AppText variant="amountSmall" style={styles.amount}>
                 {costText}
@@ -98,5 +98,13 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   description: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 3 },
   cost: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
+  fullWidth: { flexBasis: '100%', marginBottom: 3 },
+  stackedCost: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    maxWidth: '100%',
+  },
   amount: { maxWidth: '100%' },
 });
