@@ -1,8 +1,8 @@
-import { buildCoolingEntry, buildItem } from '../../test/builders';
+import { buildCoolingEntry, buildItem, buildUsageRecord } from '../../test/builders';
 import { openTestStore } from '../../test/openTestStore';
 import { selectCoolingEntry } from './coolingSelectors';
 import { buyEntry, extendEntry, reopenEntry, skipEntry } from './coolingThunks';
-import { selectItem } from './itemSelectors';
+import { selectItem, selectUsageRecords } from './itemSelectors';
 
 const entry = buildCoolingEntry({
   addedAt: '2026-11-21',
@@ -49,6 +49,15 @@ describe('buyEntry', () => {
     const syncedItem = buildItem({ id: entry.id, name: 'Renamed on another device' });
     const { item } = await applyThunks([buyEntry(entry)], [syncedItem]);
     expect(item).toEqual(syncedItem);
+  });
+
+  it('does not bring back the uses of a deleted item', async () => {
+    const tombstone = buildItem({ id: entry.id, deleted: true });
+    const { store } = await openTestStore({
+      records: [entry, tombstone, buildUsageRecord(tombstone)],
+    });
+    store.dispatch(buyEntry(entry));
+    expect(selectUsageRecords(store.getState(), entry.id)).toEqual([]);
   });
 
   it('replaces a deleted item with a version newer than its tombstone', async () => {

@@ -2,10 +2,16 @@ import { getExtendedWait } from '@/domain/coolingOff';
 import { toCalendarDate } from '@/domain/dates';
 import { fillItemDefaults } from '@/domain/items';
 import { buildNewRecord } from '@/domain/recordChanges';
-import type { CalendarDate, CoolingEntry, RecordFields } from '@/domain/records';
+import {
+  CHILD_RECORD_TYPES,
+  type CalendarDate,
+  type ChildRecord,
+  type CoolingEntry,
+  type RecordFields,
+} from '@/domain/records';
 
 import { recordsStored } from './recordsSlice';
-import { createRecord, updateRecord } from './recordThunks';
+import { createRecord, updateRecord, updateRecords } from './recordThunks';
 import type { AppThunk } from './rootReducer';
 
 export type EditedEntryFields = Omit<RecordFields<CoolingEntry>, 'state' | 'itemId' | 'decidedAt'>;
@@ -35,6 +41,11 @@ export function buyEntry(entry: CoolingEntry): AppThunk {
     if (!storedItem) {
       dispatch(recordsStored([{ ...buildNewRecord('item', id, itemFields, now), updatedAt }]));
     } else if (storedItem.deleted) {
+      // The deleted item's uses, costs and history are only hidden, and would return with it.
+      const childRecords = CHILD_RECORD_TYPES.flatMap<ChildRecord>(
+        (type) => getState().records[type][id]?.flat() ?? [],
+      );
+      dispatch(updateRecords(childRecords, { deleted: true }));
       // An update, because the item must be newer than its tombstone.
       dispatch(updateRecord(storedItem, { ...itemFields, deleted: false }));
     }

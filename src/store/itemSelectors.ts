@@ -21,7 +21,8 @@ import type { RootState } from './rootReducer';
 // Selectors in this file leave out tombstones. Child records are in storage order.
 
 const listLiveRecords = weakMapMemoize(<R extends ChildRecord>(pages: Pages<R> | undefined): R[] =>
-  (pages ?? []).flat().filter((record) => !record.deleted),
+  // An `itemId` from a link could name an inherited property.
+  Array.isArray(pages) ? pages.flat().filter((record) => !record.deleted) : [],
 );
 
 export function selectUsageRecords(state: RootState, itemId: string): readonly UsageRecord[] {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildCoolingEntry, buildItem } from '../builders';
@@ -169,4 +169,17 @@ describe('the detail', () => {
     await openDetail(buildCoolingEntry({ deleted: true }));
     expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
   });
+});
+
+it('skips one entry when a double tap reaches the next card', async () => {
+  const nextEntry = buildCoolingEntry({
+    name: 'Desk',
+    addedAt: '2026-11-22',
+    decideAfter: '2026-12-22',
+  });
+  const app = await renderApp({ records: [readyEntry, nextEntry], initialUrl });
+  const buttons = screen.getAllByRole('button', { name: /^Skipped:/ });
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+  const states = (await app.readRecords('coolingEntry')).map(({ state }) => state);
+  expect(states).toEqual(['skipped', 'waiting']);
 });

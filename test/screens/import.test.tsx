@@ -177,6 +177,15 @@ describe('a finished import', () => {
     await screen.findByRole('button', { name: 'Import 2 items' });
     expect(await app.readRecords('item')).toMatchObject([{ deleted: true }, { deleted: true }]);
   });
+
+  it('can still be undone just after the result is closed', async () => {
+    const app = await pickCsv(WARDROBE);
+    await importAndRead(app, 'Import 2 items');
+    await press('See my items');
+    await press('Undo');
+    await screen.findByText('No items yet');
+    expect(await app.readRecords('item')).toMatchObject([{ deleted: true }, { deleted: true }]);
+  });
 });
 
 describe('a refused file', () => {

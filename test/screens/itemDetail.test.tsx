@@ -152,3 +152,8 @@ it('says so when a link names a deleted item', async () => {
   await openDetail({ ...coat, deleted: true });
   expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
 });
+
+it('treats a link to an inherited property name as a missing item', async () => {
+  await renderApp({ initialUrl: 'wellworn://items/constructor/uses' });
+  expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildItem, buildUsageRecord } from '../builders';
 import { renderApp } from '../renderApp';
@@ -82,6 +83,14 @@ describe('filters and search', () => {
   it('offers only the statuses in use', async () => {
     await renderApp({ records: [laptop] });
     expect(screen.queryByRole('checkbox', { name: 'Sold' })).not.toBeOnTheScreen();
+  });
+
+  it('does not reapply a filter after its chip has disappeared', async () => {
+    await renderApp({ records: [laptop, camera, bike] });
+    await press('Sold', 'checkbox');
+    await press('EUR', 'radio');
+    await press('USD', 'radio');
+    expect(listRowNames()).toEqual(['Camera', 'Laptop']);
   });
 
   it('filters by category', async () => {
@@ -186,9 +195,28 @@ describe('resuming after midnight on 31 January', () => {
 });
 
 describe('a wide window', () => {
+  const window = { width: 1024, height: 768 };
+
+  it('shows the top item of the currency whose tab is selected', async () => {
+    await renderApp({ records: [laptop, bike], window });
+    await press(/^Laptop,/);
+    await press('EUR', 'radio');
+    expect(screen.getByRole('heading', { name: 'Bike' })).toBeOnTheScreen();
+  });
+
+  it('keeps an open sheet when the window narrows', async () => {
+    await renderApp({ records: [coat], window });
+    await press('Log use');
+    await enterText('Note', 'Opera');
+    await act(async () =>
+      Dimensions.set({ window: { width: 744, height: 1133, scale: 2, fontScale: 1 } }),
+    );
+    expect(screen.getByDisplayValue('Opera')).toBeOnTheScreen();
+  });
+
   it('shows the tapped item beside the list', async () => {
     const usage = buildUsageRecord(laptop, { note: 'Thesis' });
-    await renderApp({ records: [coat, laptop, usage], window: { width: 1024, height: 768 } });
+    await renderApp({ records: [coat, laptop, usage], window });
     await press(/^Laptop,/);
     expect(screen.getByText('Thesis')).toBeOnTheScreen();
     expect(listRowNames()).toEqual(['Coat', 'Laptop']);

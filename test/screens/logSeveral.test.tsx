@@ -142,3 +142,14 @@ it('says what to do when no item is tracked per use', async () => {
   await openLogSeveral([buildItem()]);
   expect(screen.getByText('No per-use items yet')).toBeOnTheScreen();
 });
+
+it('counts one use when an untick is undone after a new tick', async () => {
+  const app = await openLogSeveral([coat, buildUsageRecord(coat, { date: TODAY })]);
+  await press(/^Coat/, 'checkbox');
+  await press(/^Coat/, 'checkbox');
+  await press('Undo');
+  expect(await app.readRecords('usageRecord')).toMatchObject([
+    { deleted: false },
+    { deleted: true },
+  ]);
+});

@@ -72,7 +72,8 @@ defineScenes([
     steps: async (context) => {
       const { page, t } = context;
       await previewFixture(context, 'wardrobe.csv');
-      await press(page, t('import.review.submit', { count: 6 }));
+      // The label's count varies: a default currency without decimals refuses two rows.
+      await page.getByRole('button', { name: /[46]/ }).last().click();
       await page.getByRole('button', { name: t('import.result.undo') }).waitFor();
     },
   },

@@ -12,6 +12,12 @@ import { StyleSheet, View } from 'react-native';
 
 const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
+const HasOpenSheetContext = createContext(false);
+
+export function useHasOpenSheet(): boolean {
+  return useContext(HasOpenSheetContext);
+}
+
 export const IsInSheetContext = createContext(false);
 
 /** Counts the calling sheet as open while it is mounted. */
@@ -36,7 +42,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
           importantForAccessibility={openSheetCount > 0 ? 'no-hide-descendants' : 'auto'}
           style={styles.content}
         >
-          {children}
+          <HasOpenSheetContext value={openSheetCount > 0}>{children}</HasOpenSheetContext>
         </View>
       </BottomSheetModalProvider>
     </SetOpenSheetCountContext>

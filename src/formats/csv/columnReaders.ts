@@ -48,7 +48,7 @@ export interface ColumnReaders {
   price?: ValueColumn<Amount>;
   saleProceeds?: ValueColumn<Amount>;
   extraCosts: ValueColumn<Amount>[];
-  usageCount?: ValueColumn<number>;
+  usageCounts: ValueColumn<number>[];
   goalTarget?: ValueColumn<number>;
   purchaseDate?: ValueColumn<CalendarDate>;
   statusDate?: ValueColumn<CalendarDate>;
@@ -141,7 +141,7 @@ export function createColumnReaders(
     price: listColumns('price').map(toAmountColumn)[0],
     saleProceeds: listColumns('saleProceeds').map(toAmountColumn)[0],
     extraCosts: listColumns('extraCosts').map(toAmountColumn),
-    usageCount: listColumns('usageCount').map(toCountColumn)[0],
+    usageCounts: listColumns('usageCount').map(toCountColumn),
     goalTarget: listColumns('goalTarget').map(toCountColumn)[0],
     purchaseDate: listColumns('purchaseDate').map(toDateColumn)[0],
     statusDate: listColumns('statusDate').map(toDateColumn)[0],

@@ -43,7 +43,9 @@ export const FIELD_HEADERS: Record<ImportField, string> = {
     售出价格`,
   trackingMode: `tracking mode, tracking, track by, mode, modo, seguimiento, suivi, Modus,
     計算方法, 计算方式`,
-  goalTarget: `goal, target, goal uses, goal wears, wear goal, target uses, target wears, objetivo,
+  goalTarget: `goal, target, goal uses, goal wears, wear goal, target uses, target wears,
+    expected uses, expected wears, planned uses, planned wears, usos previstos, usos esperados,
+    utilisations prévues, geplante Nutzungen, erwartete Nutzungen, 予定回数, 预计次数, objetivo,
     meta, objectif, Ziel, 目標, 目標回数, 目标, 目标次数`,
   notes: `notes, note, comments, comment, remarks, memo, notas, comentarios, remarques,
     commentaires, Notizen, Notiz, Bemerkungen, Kommentar, observações, メモ, 備考, 备注`,
@@ -78,6 +80,16 @@ export const UNRELATED_WORDS = `id, ref, number, serial, model, size, quantity, 
   talla, cantidad, tienda, último, garantía, marque, taille, quantité, couleur, dernière, dernier,
   garantie, Marke, Größe, Menge, Farbe, zuletzt, tamanho, quantidade, cor, ブランド, サイズ, 数量, 色,
   最終, 保証, 品牌, 尺码, 最后, 保修`;
+
+/** Words of a column that mentions extra costs but holds a total, a count or an interval. */
+export const NOT_EXTRA_COST_WORDS = `with, without, incl, including, excl, excluding, plus, after,
+  before, count, times, interval, days, months, years, con, sin, incluido, veces, intervalo, avec,
+  sans, inclus, nombre, intervalle, mit, ohne, inkl, inklusive, Anzahl, Intervall, com, sem, vezes,
+  込, 回数, 含, 次数`;
+
+/** Words of a column that mentions uses that have not happened. */
+export const FUTURE_USAGE_WORDS = `expected, planned, goal, target, left, remaining, needed, previstos,
+  esperados, restantes, prévues, geplante, erwartete, verbleibende, 予定, 目標, 残り, 预计, 目标, 剩余`;
 
 /** Bookkeeping columns that would only clutter the notes. */
 export const IGNORED_HEADERS = `id, import ref, parent import ref, asset id, archived, insured,

@@ -133,3 +133,31 @@ describe('assignRole', () => {
     ]);
   });
 });
+
+describe('a column that only mentions a field', () => {
+  it.each([
+    'Total with repairs',
+    'Preis inkl. Reparatur',
+    'Repair count',
+    'Maintenance interval (months)',
+  ])('does not take %s for an extra cost', (header) => {
+    const { roles } = readCsv([`Item,Price,Repairs,${header}`, 'Boots,200,40,240']);
+    expect(roles).toEqual(['name', 'price', 'extraCosts', 'noteLine']);
+  });
+
+  it('takes expected uses for the goal', () => {
+    expect(readCsv(['Item,Price,Expected uses', 'Boots,200,100']).roles[2]).toBe('goalTarget');
+  });
+
+  it('does not take remaining uses for the uses so far', () => {
+    expect(readCsv(['Item,Price,Uses left', 'Pass,200,10']).roles[2]).toBe('noteLine');
+  });
+});
+
+it('adds up columns of uses that differ only in their year', () => {
+  const { items } = readCsv([
+    'Item,Price,Date,Wears 2023,Wears 2024',
+    'Boots,200,2023-01-15,10,30',
+  ]);
+  expect(items[0].initialUsageCount).toBe(40);
+});

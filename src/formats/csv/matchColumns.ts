@@ -91,6 +91,14 @@ function isMajority({ samples }: Column, predicate: (text: string) => boolean): 
   return samples.filter(predicate).length * 2 >= samples.length;
 }
 
+/** `Wears 2023` and `Wears 2024` are parts of one count. */
+function differOnlyInDigits(firstHeader: string, secondHeader: string): boolean {
+  return (
+    firstHeader !== secondHeader &&
+    firstHeader.replace(/\d/g, '') === secondHeader.replace(/\d/g, '')
+  );
+}
+
 function assignByHeaders(columns: Column[], context: ImportContext): (ImportField | null)[] {
   const candidates = columns.flatMap((column) =>
     matchHeader(column.header).flatMap(({ field, score }) => {
@@ -113,7 +121,12 @@ function assignByHeaders(columns: Column[], context: ImportContext): (ImportFiel
 
   const fields: (ImportField | null)[] = columns.map(() => null);
   for (const { column, field } of candidates.sort((first, second) => second.score - first.score)) {
-    if (fields[column.index] || (field !== 'extraCosts' && fields.includes(field))) continue;
+    const assignedColumn = columns[fields.indexOf(field)];
+    const isAvailable =
+      !assignedColumn ||
+      field === 'extraCosts' ||
+      (field === 'usageCount' && differOnlyInDigits(assignedColumn.header, column.header));
+    if (fields[column.index] || !isAvailable) continue;
     if (field === 'saleProceeds' && isSalePriceHeader(column.header) && !recordsStatuses) continue;
     fields[column.index] = field;
   }

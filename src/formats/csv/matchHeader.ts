@@ -1,7 +1,9 @@
 import {
   COMPUTED_WORDS,
   FIELD_HEADERS,
+  FUTURE_USAGE_WORDS,
   IGNORED_HEADERS,
+  NOT_EXTRA_COST_WORDS,
   SALE_DATE_HEADERS,
   SALE_PRICE_HEADERS,
   SOLD_HEADERS,
@@ -57,6 +59,8 @@ export const isUnrelatedHeader = createWordTest(UNRELATED_WORDS);
 export const isSalePriceHeader = createWordTest(SALE_PRICE_HEADERS);
 export const isSaleHeader = createWordTest(`${SOLD_HEADERS}, ${SALE_DATE_HEADERS}`);
 
+const hasNotExtraCostWord = createWordTest(NOT_EXTRA_COST_WORDS);
+const hasFutureUsageWord = createWordTest(FUTURE_USAGE_WORDS);
 const isIgnoredLabel = createPhraseTest(IGNORED_HEADERS);
 
 export function isIgnoredHeader(header: string): boolean {
@@ -84,7 +88,10 @@ export function matchHeader(header: string): HeaderMatch[] {
 
   // The longer phrase is the more specific one: `Repair cost` is a repair before it is a cost.
   const words = normalizeWords(getHeaderLabel(header));
-  return FIELD_PHRASES.filter(({ phrase }) => containsPhrase(words, phrase)).map(
-    ({ field, phrase }) => ({ field, score: 1 + phrase.length / 100 }),
-  );
+  const matches = FIELD_PHRASES.filter(({ phrase }) => containsPhrase(words, phrase));
+  // `Total with repairs` is neither an extra cost nor the price.
+  if (hasNotExtraCostWord(header) && matches.some(({ field }) => field === 'extraCosts')) return [];
+  return matches
+    .filter(({ field }) => field !== 'usageCount' || !hasFutureUsageWord(header))
+    .map(({ field, phrase }) => ({ field, score: 1 + phrase.length / 100 }));
 }

@@ -61,6 +61,23 @@ function fillBlank<Value>(
   return fallback;
 }
 
+/** The sum of the columns of uses, or null when none has a value. */
+function readUsageCount(
+  scanner: RowScanner,
+  columns: ColumnReaders,
+  currency: CurrencyCode,
+): number | null {
+  let total: number | null = null;
+  for (const column of columns.usageCounts) {
+    const count = scanner.readValue(column, currency);
+    if (count === null) continue;
+    const nextTotal: number = (total ?? 0) + count;
+    if (nextTotal > LIMITS.count) scanner.rejectCell('tooLarge', column);
+    else total = nextTotal;
+  }
+  return total;
+}
+
 function readExtraCosts(
   scanner: RowScanner,
   columns: ColumnReaders,
@@ -163,7 +180,7 @@ function readRow(
   const statedDate = scanner.readValue(columns.purchaseDate, currency);
   const purchaseDate =
     statedDate ?? fillBlank(scanner, 'blankDate', columns.purchaseDate, options.fallbackDate);
-  const usageCount = scanner.readValue(columns.usageCount, currency);
+  const usageCount = readUsageCount(scanner, columns, currency);
   const extraCosts = readExtraCosts(scanner, columns, currency);
 
   const iconText = scanner.getText(columns.icon);

@@ -53,7 +53,11 @@ export function getNewEntryValues(
 ): EntryFormValues {
   const currency =
     prefill.currency && isCurrencyCode(prefill.currency) ? prefill.currency : defaultCurrency;
-  const { amount } = parseAmount(prefill.price ?? '', { locale: 'en', currency });
+  // A repeated link parameter arrives as an array.
+  const { amount } = parseAmount(typeof prefill.price === 'string' ? prefill.price : '', {
+    locale: 'en',
+    currency,
+  });
   return {
     name: '',
     price: amount ? toAmountText(amount, { locale, currency }) : '',

@@ -9,6 +9,7 @@ import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { showToast } from '@/components/Toast';
 import { calculateWaitProgress } from '@/domain/coolingOff';
 import type { CoolingEntry } from '@/domain/records';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { buyEntry, reopenEntry, skipEntry } from '@/store/coolingThunks';
@@ -23,6 +24,7 @@ export function DecisionButtons({ entry }: { entry: CoolingEntry }): ReactNode {
   const { formatAmount } = useFormatters();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const guardDoubleTap = useDoubleTapGuard();
   const { remainingDayCount } = calculateWaitProgress(entry, useToday());
   const [openSheet, setOpenSheet] = useState<'buyEarly' | 'extend' | null>(null);
   const { name } = entry;
@@ -63,7 +65,7 @@ export function DecisionButtons({ entry }: { entry: CoolingEntry }): ReactNode {
         t('cooling.actions.bought'),
         remainingDayCount > 0 ? () => setOpenSheet('buyEarly') : markBought,
       )}
-      {renderButton(t('cooling.actions.skipped'), markSkipped)}
+      {renderButton(t('cooling.actions.skipped'), guardDoubleTap(markSkipped))}
       {renderButton(t('cooling.actions.extend'), () => setOpenSheet('extend'))}
       {openSheet === 'buyEarly' && (
         <ConfirmSheet

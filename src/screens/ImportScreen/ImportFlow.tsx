@@ -36,7 +36,7 @@ export function ImportFlow({ file, onPickFile, onBack, onFinish }: ImportFlowPro
     skipsDuplicates: true,
   }));
   const { rows, isCurrent, progressRatio } = useImportRows(file.table, choices.options, context);
-  const { run, startImport, undoRun } = useImportRun();
+  const { run, startImport, undoRun, showUndoToast } = useImportRun();
 
   const topBar = (
     <TopBar title={t('import.shortTitle')} onBack={onBack}>
@@ -71,7 +71,10 @@ export function ImportFlow({ file, onPickFile, onBack, onFinish }: ImportFlowPro
         fileName={file.name}
         rows={run.rows}
         today={today}
-        onFinish={onFinish}
+        onFinish={() => {
+          onFinish();
+          showUndoToast(t('import.result.label', { file: file.name }));
+        }}
         onUndo={undoRun}
       />
     );

@@ -17,6 +17,8 @@ interface ImportRunControls {
   run: ImportRun;
   startImport(rows: readonly AcceptedRow[]): void;
   undoRun(): void;
+  /** Keeps Undo in reach for a moment after the result screen closes. */
+  showUndoToast(message: string): void;
 }
 
 /** Leaving the screen cancels an unfinished import, which has stored nothing by then. */
@@ -49,5 +51,9 @@ export function useImportRun(): ImportRunControls {
     showToast({ message: t('import.result.undone') });
   }
 
-  return { run, startImport: (rows) => void runImport(rows), undoRun };
+  function showUndoToast(message: string): void {
+    showToast({ message, action: { label: t('common.undo'), onPress: undoRun } });
+  }
+
+  return { run, startImport: (rows) => void runImport(rows), undoRun, showUndoToast };
 }

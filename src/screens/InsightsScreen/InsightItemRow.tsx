@@ -17,6 +17,7 @@ import { calculateGoalProgress } from '@/domain/goals';
 import { getUnusedSinceDate } from '@/domain/insights';
 import type { Item } from '@/domain/records';
 import { useItemSummary } from '@/hooks/useItemSummaries';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useLogUse } from '@/hooks/useLogUse';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { useToday } from '@/hooks/useToday';
@@ -32,6 +33,7 @@ import type { ItemListName } from './useItemLists';
 function MarkIdleButton({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const guardDoubleTap = useDoubleTapGuard();
 
   function markIdle(): void {
     const undo = dispatch(markItemIdle(item));
@@ -48,7 +50,7 @@ function MarkIdleButton({ item }: { item: Item }): ReactNode {
       accessibilityLabel={t('insights.unused.markNamedIdle', { name: item.name })}
       variant="secondary"
       size="small"
-      onPress={markIdle}
+      onPress={guardDoubleTap(markIdle)}
       style={{ flexShrink: 1 }}
     />
   );

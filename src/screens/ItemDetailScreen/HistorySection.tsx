@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/Section';
-import { sortLatestFirst } from '@/domain/dates';
+import { compareDates } from '@/domain/dates';
 import type { Item } from '@/domain/records';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { useAppSelector } from '@/store/hooks';
@@ -14,9 +14,13 @@ export function HistorySection({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
   const events = useAppSelector((state) => selectStatusEvents(state, item.id));
+  // In the order of entry, so that a backdated change still leads as the current status.
+  const latestEventsFirst = [...events]
+    .sort((first, second) => compareDates(first.updatedAt, second.updatedAt))
+    .reverse();
   return (
     <Section title={t('history.title')}>
-      {sortLatestFirst(events).map(({ id, status, date, proceeds }) => (
+      {latestEventsFirst.map(({ id, status, date, proceeds }) => (
         <RecordRow
           key={id}
           title={

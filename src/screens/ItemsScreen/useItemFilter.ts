@@ -19,7 +19,7 @@ export interface ItemFilterState {
 
 export function useItemFilter(currency: CurrencyCode): ItemFilterState {
   const items = useAppSelector(selectItems);
-  const [storedFilter, setFilter] = useState(EMPTY_FILTER);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   // A filter must not hide an item that was just added.
@@ -39,12 +39,11 @@ export function useItemFilter(currency: CurrencyCode): ItemFilterState {
     };
   }, [items, currency]);
 
-  // A choice whose chip is gone no longer applies.
-  const status = statuses.find((candidate) => candidate === storedFilter.status) ?? null;
-  const category = categories.find((candidate) => candidate === storedFilter.category) ?? null;
-  const filter = useMemo(
-    () => ({ status, category, query: storedFilter.query }),
-    [status, category, storedFilter.query],
-  );
+  // A choice is cleared when its chip disappears.
+  const status = statuses.find((candidate) => candidate === filter.status) ?? null;
+  const category = categories.find((candidate) => candidate === filter.category) ?? null;
+  if (status !== filter.status || category !== filter.category)
+    setFilter({ ...filter, status, category });
+
   return { filter, setFilter, isSearchOpen, setIsSearchOpen, statuses, categories };
 }

@@ -32,14 +32,21 @@ export function useUsageToggle(date: CalendarDate): UsageToggle {
   const [pendingRemoval, setPendingRemoval] = useState<UsageRemoval | null>(null);
 
   const removeUsage = useCallback(
-    ({ item, usageRecords }: UsageRemoval) => {
+    ({ item, date: removalDate, usageRecords }: UsageRemoval) => {
+      function undoRemoval(): void {
+        // A tick since the removal stands for the same use, so the restored records replace it.
+        const laterRecords = selectDailyUsage(store.getState(), removalDate).get(item.id) ?? [];
+        store.dispatch(updateRecords(laterRecords, { deleted: true }));
+        store.dispatch(updateRecords(usageRecords, { deleted: false }));
+      }
+
       setPendingRemoval(null);
       store.dispatch(updateRecords(usageRecords, { deleted: true }));
       showToast({
         message: t('logSeveral.removed', { name: item.name }),
         action: {
           label: t('common.undo'),
-          onPress: () => store.dispatch(updateRecords(usageRecords, { deleted: false })),
+          onPress: undoRemoval,
         },
       });
     },
