@@ -1,7 +1,7 @@
 """Resolves a bearer token to its device."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Annotated
 from uuid import UUID
 
@@ -11,23 +11,30 @@ from sqlalchemy import Connection, bindparam, func, select, update
 
 from app.database import DatabaseEngine, connect_with_autocommit
 from app.devices.credentials import hash_token
-from app.devices.models import devices
+from app.devices.models import devices, sync_groups
 from app.errors import InvalidTokenError
 
 # `last_seen_at` is written at most this often, so that most pulls write nothing.
 LAST_SEEN_RESOLUTION = timedelta(minutes=1)
 
-SELECT_DEVICE = select(
-    devices.c.id,
-    devices.c.sync_group_id,
-    (devices.c.last_seen_at < func.now() - LAST_SEEN_RESOLUTION).label("is_last_seen_stale"),
-).where(devices.c.token_hash == bindparam("token_hash"))
+SELECT_DEVICE = (
+    select(
+        devices.c.id,
+        devices.c.sync_group_id,
+        (devices.c.last_seen_at < func.now() - LAST_SEEN_RESOLUTION).label("is_last_seen_stale"),
+        sync_groups.c.last_changed_at,
+    )
+    .join_from(devices, sync_groups)
+    .where(devices.c.token_hash == bindparam("token_hash"))
+)
 
 
 @dataclass(frozen=True)
 class AuthenticatedDevice:
     id: UUID
     sync_group_id: UUID
+    # No committed record of the group has a later `changed_at`.
+    group_changed_at: datetime
 
 
 def authenticate_token(connection: Connection, token: str) -> AuthenticatedDevice:
@@ -41,7 +48,9 @@ def authenticate_token(connection: Connection, token: str) -> AuthenticatedDevic
         )
         # Releases the device's row lock, which must not be held while waiting for the group's.
         connection.commit()
-    return AuthenticatedDevice(id=row.id, sync_group_id=row.sync_group_id)
+    return AuthenticatedDevice(
+        id=row.id, sync_group_id=row.sync_group_id, group_changed_at=row.last_changed_at
+    )
 
 
 bearer_scheme = HTTPBearer(auto_error=False)

@@ -64,10 +64,17 @@ def format_cursor(changed_at: datetime) -> str:
     return changed_at.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%S.%fZ")
 
 
+def format_page(joined_payloads: str, changed_at: datetime, *, has_more: bool) -> str:
+    cursor = format_cursor(changed_at)
+    return f'{{"records":[{joined_payloads}],"cursor":"{cursor}","hasMore":{json.dumps(has_more)}}}'
+
+
 def pull_records(engine: Engine, token: str, since: datetime, limit: int) -> str:
     """Return a `PullResponse` as JSON text. The payloads were validated when they were pushed."""
     with connect_with_autocommit(engine) as connection:
         caller = authenticate_token(connection, token)
+        if caller.group_changed_at <= since:
+            return format_page("", since, has_more=False)
         parameters = {
             "group_id": caller.sync_group_id,
             "since": since.astimezone(UTC),
@@ -75,6 +82,4 @@ def pull_records(engine: Engine, token: str, since: datetime, limit: int) -> str
             "max_bytes": MAX_PAGE_BYTES,
         }
         page = connection.execute(SELECT_PAGE, parameters).one()
-    cursor = format_cursor(page.last_changed_at or since)
-    has_more = json.dumps(page.has_more)
-    return f'{{"records":[{page.joined_payloads}],"cursor":"{cursor}","hasMore":{has_more}}}'
+    return format_page(page.joined_payloads, page.last_changed_at or since, has_more=page.has_more)
