@@ -33,6 +33,8 @@ const sharedConfig = {
 module.exports = {
   // A screen test compiles React Native's modules on first use when the cache is cold.
   testTimeout: 60_000,
+  // Lists every test, so that the numbered acceptance checks appear in the output.
+  verbose: true,
   projects: [
     {
       ...sharedConfig,
