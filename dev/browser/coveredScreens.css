@@ -4,5 +4,6 @@
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
+  overflow: hidden;
   visibility: hidden;
 }

@@ -8,7 +8,7 @@ const STRESS = { data: 'stress' };
 const EDITOR_PATH = `/edit-item?itemId=${FIRST_ITEM_ID}`;
 
 async function scrollToEnd({ page }) {
-  await page.mouse.move(Math.min(300, page.viewportSize().width / 2), 300);
+  await page.mouse.move(Math.min(300, page.viewportSize().width / 2), 200);
   await page.mouse.wheel(0, 10_000);
 }
 
